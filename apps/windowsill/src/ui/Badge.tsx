@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { radius, useTheme } from "./theme";
+
+type Props = { label?: string; style?: StyleProp<ViewStyle> };
+
+export function Badge({ label = "New", style }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.dot, { backgroundColor: colors.wax, borderColor: colors.card }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 13, height: 13, borderWidth: 2, borderRadius: radius.pill },
+});

@@ -1,0 +1,38 @@
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { radius, space, useTheme } from "./theme";
+
+type Props = { label: string; selected: boolean; onPress: () => void };
+
+export function ChoiceChip({ label, selected, onPress }: Props): ReactElement {
+  const { colors } = useTheme();
+  const look = selected
+    ? { backgroundColor: colors.waxTint, borderColor: colors.wax }
+    : { backgroundColor: colors.card, borderColor: colors.line };
+  return (
+    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={[styles.chip, look]}>
+      {selected && <Icon icon={Check} size={16} tone="wax" />}
+      <Text variant="label" tone={selected ? "wax" : "ink"} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    borderWidth: 1.5,
+  },
+  label: { flexShrink: 1 },
+});
