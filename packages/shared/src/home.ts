@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Endpoints } from "./endpoint";
-import { daySchema, idSchema, imageSchema, instantSchema } from "./fields";
+import { idSchema, imageSchema, instantSchema } from "./fields";
 import { stages } from "./plant";
 import { ritualSummarySchema } from "./rituals";
 
