@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { accountApi } from "./account";
 import { datesApi } from "./dates";
 import { doodlesApi } from "./doodles";
@@ -11,6 +12,16 @@ import { pairingApi } from "./pairing";
 import { ritualsApi } from "./rituals";
 import { signInApi } from "./signIn";
 import { widgetApi } from "./widget";
+
+export const healthApi = {
+  check: {
+    method: "GET",
+    path: "/health",
+    summary: "Check that the server and its database answer",
+    token: "none",
+    response: z.object({ status: z.literal("ok") }),
+  },
+} as const satisfies Endpoints;
 
 /** Every route, by the heading that it has in the reference. */
 export const wholeApi: Record<string, Endpoints> = {
@@ -26,4 +37,5 @@ export const wholeApi: Record<string, Endpoints> = {
   Moments: momentsApi,
   Keepsake: keepsakeApi,
   Dates: datesApi,
+  Health: healthApi,
 };

@@ -36,3 +36,7 @@ export type Sent<E, P extends Part> = E extends Record<P, z.ZodType> ? z.input<E
 export type Parsed<E, P extends Part> = E extends Record<P, z.ZodType> ? z.output<E[P]> : undefined;
 
 export type Endpoints = Record<string, Endpoint>;
+
+export function pathTo({ path }: Endpoint, id: string): string {
+  return path.replace(":id", encodeURIComponent(id));
+}

@@ -1,0 +1,7 @@
+import { type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
+
+export function instant(): PgTimestampBuilderInitial<""> {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
+
+export const cascade = { onDelete: "cascade" } as const;

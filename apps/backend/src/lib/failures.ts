@@ -1,0 +1,28 @@
+interface Failure {
+  kind: string;
+  code?: string;
+  frames?: string[];
+}
+
+// SQLSTATE classes 08, 53 and 57, the driver's own codes, and the system's network errors.
+const OUTAGE =
+  /^(08|53|57|CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_)/;
+
+function codeOf(error: unknown): string | undefined {
+  if (!(error instanceof Error)) return undefined;
+  return "code" in error && typeof error.code === "string" ? error.code : codeOf(error.cause);
+}
+
+/** What may be logged of an error. Its message is left out, as it can hold a query's values. */
+export function describeFailure(error: unknown): Failure {
+  if (!(error instanceof Error)) return { kind: typeof error };
+  const { stack = "", message } = error;
+  const frames = stack
+    .split("\n")
+    .filter((line) => /^\s+at /.test(line) && !message.includes(line));
+  return { kind: error.constructor.name, code: codeOf(error), frames: frames.map((f) => f.trim()) };
+}
+
+export function isOutage(error: unknown): boolean {
+  return OUTAGE.test(codeOf(error) ?? "");
+}
