@@ -1,0 +1,48 @@
+import { type AlertKind, alertFrom } from "@windowsill/shared/alerts";
+import type { WorldEvent } from "@windowsill/shared/events";
+import type { Db } from "../db/database";
+import type { Couple } from "../db/schema/worlds";
+import { lockCouple } from "./coupleLock";
+import { pushAlert } from "./push";
+import type { Visit, World } from "./visit";
+
+/** One transaction on a world, holding its lock. */
+export interface Change extends Visit {
+  world: World;
+  tx: Db;
+  /** The couple's row as it was when the lock was taken. */
+  couple: Couple;
+  /** What to do once the transaction has committed, and only then. */
+  afterCommit: (() => void)[];
+}
+
+export async function changeWorld<T>(
+  visit: Visit,
+  world: World,
+  work: (change: Change) => Promise<T>,
+): Promise<T> {
+  const afterCommit: Change["afterCommit"] = [];
+  const result = await visit.deps.transaction(async (tx) => {
+    const couple = await lockCouple(tx, world.id);
+    return work({ ...visit, world, tx, couple, afterCommit });
+  });
+  for (const effect of afterCommit) effect();
+  return result;
+}
+
+/** Sends an event to the partner's sockets and, unless told not to, to the visitor's own. */
+export function announce(change: Change, event: WorldEvent, audience?: "partner only"): void {
+  const to = [change.world.partner?.id, !audience && change.userId].filter(Boolean);
+  change.afterCommit.push(() => change.deps.events.publish({ to, event }));
+}
+
+export function alertPartner(
+  { deps, world, afterCommit }: Change,
+  kind: AlertKind,
+  id: string,
+  emoji?: string | null,
+): void {
+  const { partner, myName } = world;
+  if (partner)
+    afterCommit.push(() => pushAlert(deps, partner.id, alertFrom(myName, kind, id, emoji)));
+}

@@ -1,0 +1,20 @@
+import { randomUUID } from "node:crypto";
+import type { Db } from "../db/database";
+import { preparedInsert } from "../db/prepared";
+import { dates, keepsakeEntries } from "../db/schema/keepsake";
+
+/** Files something in the keepsake. */
+export const remember = preparedInsert(keepsakeEntries, ["coupleId", "kind", "refId", "day"]);
+
+export async function rememberMilestone(
+  tx: Db,
+  coupleId: string,
+  title: string,
+  day: string,
+): Promise<void> {
+  const id = randomUUID();
+  await tx
+    .insert(dates)
+    .values({ id, coupleId, kind: "milestone", title, date: day, yearly: false });
+  await remember(tx, { coupleId, kind: "milestone", refId: id, day });
+}
