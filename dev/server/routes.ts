@@ -1,0 +1,88 @@
+import { bareRoute, type Route } from "@windowsill/backend/routes/route";
+import { pushAlert } from "@windowsill/backend/services/push";
+import { accountFor, startSession } from "@windowsill/backend/services/sessions";
+import type { Alert } from "@windowsill/shared/alerts";
+import type { Endpoints } from "@windowsill/shared/endpoint";
+import { idSchema, instantSchema } from "@windowsill/shared/fields";
+import { emailSchema, tokenSchema } from "@windowsill/shared/signIn";
+import { z } from "zod";
+import type { LocalPush } from "./localPush";
+import type { Mailbox } from "./mailbox";
+import type { SettableClock } from "./settableClock";
+
+const LONG_POLL_MS = 25_000;
+
+const time = z.object({ now: instantSchema });
+
+const devApi = {
+  login: {
+    method: "POST",
+    path: "/dev/login",
+    summary: "Sign in as anyone",
+    body: z.object({ email: emailSchema }),
+    response: tokenSchema,
+  },
+  readClock: { method: "GET", path: "/dev/clock", summary: "Read the clock", response: time },
+  setClock: {
+    method: "PUT",
+    path: "/dev/clock",
+    summary: "Set the clock, or return it to real time",
+    body: z.object({ now: z.coerce.date().nullable() }),
+    response: time,
+  },
+  mail: {
+    method: "GET",
+    path: "/dev/mail",
+    summary: "Read the local mailbox",
+    query: z.object({ to: emailSchema.optional() }),
+    response: z.object({
+      messages: z.array(z.object({ to: z.string(), subject: z.string(), text: z.string() })),
+    }),
+  },
+  collectPush: {
+    method: "GET",
+    path: "/dev/push",
+    summary: "Wait for a device's pushes",
+    query: z.object({ token: z.string() }),
+    response: z.object({ alerts: z.array(z.custom<Alert>()) }),
+  },
+  sendPush: {
+    method: "POST",
+    path: "/dev/push",
+    summary: "Push to a person's devices",
+    body: z.object({ toUserId: idSchema, alert: z.custom<Alert>() }),
+  },
+} as const satisfies Endpoints;
+
+interface StandIns {
+  clock: SettableClock;
+  mail: Mailbox;
+  push: LocalPush;
+}
+
+export function devRoutes({ clock, mail, push }: StandIns): Route[] {
+  return [
+    bareRoute(devApi.login, async ({ db }, { body }) => {
+      const userId = await accountFor(db, body.email, clock.now());
+      return startSession(db, userId, clock.now(), "Test login");
+    }),
+    bareRoute(devApi.readClock, async () => ({ now: clock.now().toISOString() })),
+    bareRoute(devApi.setClock, async ({ events }, { body }) => {
+      clock.set(body.now);
+      events.publish({ to: "everyone", event: { type: "refetch" } });
+      return { now: clock.now().toISOString() };
+    }),
+    bareRoute(devApi.mail, async (_, { query }) => ({ messages: mail.read(query.to) })),
+    bareRoute(devApi.collectPush, async (_, { query, c }) => {
+      const patience = new AbortController();
+      const timer = setTimeout(() => patience.abort(), LONG_POLL_MS);
+      c.req.raw.signal.addEventListener("abort", () => patience.abort());
+      const alerts = await push.collect(query.token, patience.signal);
+      clearTimeout(timer);
+      return { alerts };
+    }),
+    bareRoute(devApi.sendPush, async (deps, { body }) =>
+      pushAlert(deps, body.toUserId, body.alert),
+    ),
+  ];
+}
