@@ -1,0 +1,15 @@
+import { createContext, useContext } from "react";
+import { useStore } from "zustand";
+import type { Session, SessionState } from "../state/session";
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error("useSession needs AppProviders above it.");
+  return session;
+}
+
+export function useSessionState(): SessionState {
+  return useStore(useSession().store);
+}

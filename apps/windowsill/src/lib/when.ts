@@ -1,0 +1,59 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+type Instant = string | number | Date;
+
+const dayPatterns = {
+  weekday: "EEEE d MMMM",
+  heading: "EEEE, d MMMM",
+  full: "d MMMM yyyy",
+  dayMonth: "d MMMM",
+  short: "d MMM",
+  month: "MMMM",
+} as const;
+
+type DayStyle = keyof typeof dayPatterns;
+
+/** `parseISO` reads a YYYY-MM-DD as local midnight, so it never shifts as `new Date` would. */
+export function formatDay(day: string, style: DayStyle = "weekday"): string {
+  return format(parseISO(day), dayPatterns[style]);
+}
+
+/** The YYYY-MM-DD on which an instant falls for the viewer. */
+export function localDayOf(instant: Instant): string {
+  return format(instant, "yyyy-MM-dd");
+}
+
+function clockIn(timeZone: string, instant: Instant): { hour: number; minute: number } {
+  const text = new Intl.DateTimeFormat("en-GB", {
+    timeZone,
+    hour: "2-digit",
+    minute: "2-digit",
+    hour12: false,
+  }).format(new Date(instant));
+  const [hour = 0, minute = 0] = text.match(/\d+/g)?.map(Number) ?? [];
+  return { hour: hour % 24, minute };
+}
+
+export function hourIn(timeZone: string, instant: Instant): number {
+  return clockIn(timeZone, instant).hour;
+}
+
+/** "6:40 am", for the viewer or for someone in another zone. */
+export function formatTime(instant: Instant, timeZone?: string): string {
+  if (!timeZone) return format(instant, "h:mm aaa");
+  const { hour, minute } = clockIn(timeZone, instant);
+  return formatTime(new Date(2001, 0, 15, hour, minute));
+}
+
+const nearDays: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
+
+/** "today at 6:40 am" or "14 February at 8:00 pm", for the viewer. */
+export function formatInstant(instant: Instant, now: Date): string {
+  const sameYear = new Date(instant).getFullYear() === now.getFullYear();
+  const day =
+    nearDays[differenceInCalendarDays(instant, now)] ??
+    formatDay(localDayOf(instant), sameYear ? "dayMonth" : "full");
+  return `${day} at ${formatTime(instant)}`;
+}

@@ -1,0 +1,49 @@
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { useSession, useSessionState } from "../hooks/useSession";
+import { useTask } from "../hooks/useTask";
+import { ErrorState } from "../ui/ErrorState";
+import { useAppFonts } from "../ui/fonts";
+import { Screen } from "../ui/Screen";
+import { useTheme } from "../ui/theme";
+import { AccountScope } from "./AccountScope";
+import { Routes } from "./Routes";
+
+function StuckScreen({ message }: { message: string }): ReactElement {
+  const resume = useTask(useSession().resume);
+  return (
+    <Screen title="Opening">
+      <ErrorState
+        title="Windowsill couldn’t open"
+        message={message}
+        busy={resume.busy}
+        onRetry={() => resume.run()}
+      />
+    </Screen>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const session = useSessionState();
+  const { colors } = useTheme();
+  const ready = useAppFonts() && session.status !== "starting";
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.paper);
+  }, [colors.paper]);
+
+  if (!ready) return null;
+  if (session.status === "stuck") return <StuckScreen message={session.message} />;
+  return (
+    <AccountScope account={session.account}>
+      <StatusBar style="auto" />
+      <Routes owner={session.account} />
+    </AccountScope>
+  );
+}

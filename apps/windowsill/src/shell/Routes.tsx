@@ -1,0 +1,47 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import type { Owner } from "../state/owner";
+import { useTheme } from "../ui/theme";
+import { useReducedMotion } from "../ui/useReducedMotion";
+
+const whileUnpaired = ["pairing/index", "pairing/start", "pairing/join"];
+const whilePaired = ["draw", "nudge", "widget", "notes/new"];
+// An old keepsake is read while unpaired too. The tabs are here so that "/" always leads somewhere.
+const whileSignedIn = [
+  "(tabs)",
+  "ritual/[id]",
+  "reveal/[id]",
+  "rituals",
+  "doodles",
+  "notes/index",
+  "moments/index",
+  "moments/[id]",
+  "memories",
+  "world/[id]",
+  "account",
+  "unsent",
+];
+
+function screens(names: string[]): ReactElement[] {
+  return names.map((name) => <Stack.Screen key={name} name={name} />);
+}
+
+/** Someone on a route that is closed to them lands on the first that is open. */
+export function Routes({ owner }: { owner: Owner | undefined }): ReactElement {
+  const { colors } = useTheme();
+  const reducedMotion = useReducedMotion();
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: reducedMotion ? "fade" : "default",
+        contentStyle: { backgroundColor: colors.paper },
+      }}
+    >
+      <Stack.Protected guard={!owner}>{screens(["sign-in"])}</Stack.Protected>
+      <Stack.Protected guard={owner?.coupleId === null}>{screens(whileUnpaired)}</Stack.Protected>
+      <Stack.Protected guard={Boolean(owner)}>{screens(whileSignedIn)}</Stack.Protected>
+      <Stack.Protected guard={Boolean(owner?.coupleId)}>{screens(whilePaired)}</Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,11 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { startDeviceServices } from "../apps/windowsill/src/adapters/deviceServices";
+import { Windowsill } from "../apps/windowsill/src/shell/Windowsill";
+
+const apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? "http://127.0.0.1:8787";
+const device = startDeviceServices(apiUrl);
+const services = { apiUrl, ...device };
+
+registerRootComponent(() => <Windowsill services={services} />);
