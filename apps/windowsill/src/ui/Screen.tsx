@@ -1,4 +1,3 @@
-import Head from "expo-router/head";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { createContext, type ReactElement, type ReactNode, useContext } from "react";
 import {
@@ -11,6 +10,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FormScroll } from "./FormScroll";
+import { PageTitle } from "./PageTitle";
 import { layout, space, useTheme } from "./theme";
 
 /** Whatever this provides is shown at the top of every screen. */
@@ -61,11 +61,7 @@ export function Screen({
       keyboardVerticalOffset={-safeArea.paddingBottom}
       style={[styles.fill, { backgroundColor: colors.paper }]}
     >
-      {Platform.OS === "web" && (
-        <Head>
-          <title>{`${title} · Windowsill`}</title>
-        </Head>
-      )}
+      {Platform.OS === "web" && <PageTitle title={title} />}
       <View role="main" style={[styles.fill, safeArea]}>
         <View style={styles.column}>
           {banner}
