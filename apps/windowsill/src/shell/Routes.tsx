@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { useHeldInvite } from "../screens/arrival/heldInvite";
 import type { Owner } from "../state/owner";
 import { useTheme } from "../ui/theme";
 import { useReducedMotion } from "../ui/useReducedMotion";
@@ -30,6 +31,7 @@ function screens(names: string[]): ReactElement[] {
 export function Routes({ owner }: { owner: Owner | undefined }): ReactElement {
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
+  useHeldInvite(owner !== undefined);
   return (
     <Stack
       screenOptions={{

@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useMe } from "../../hooks/useRead";
+import { Button } from "../../ui/Button";
+import { Greeting } from "../arrival/Greeting";
+import { InviteScreen } from "./InviteScreen";
+import { UnpairedScreen } from "./UnpairedScreen";
+
+export function PairingScreen(): ReactElement {
+  const { invite } = useMe();
+  if (invite) return <InviteScreen invite={invite} />;
+
+  const choices = (
+    <>
+      <Button label="Start our world" onPress={() => router.push("/pairing/start")} />
+      <Button
+        variant="secondary"
+        label="Join with code"
+        onPress={() => router.push("/pairing/join")}
+      />
+    </>
+  );
+  return (
+    <UnpairedScreen title="Pairing" footer={choices}>
+      <Greeting
+        stage="sprout"
+        title="A place for just the two of you"
+        message="One of you starts it, and the other joins with a code. Nobody else can see in."
+      />
+    </UnpairedScreen>
+  );
+}
