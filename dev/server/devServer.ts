@@ -4,8 +4,10 @@ import { createApp, mountRoutes } from "@windowsill/backend/app";
 import { openDatabase } from "@windowsill/backend/db/database";
 import { migrateDatabase } from "@windowsill/backend/db/migrate";
 import type { Dependencies } from "@windowsill/backend/dependencies";
+import { createSendLimit } from "@windowsill/backend/lib/sendLimit";
 import { type Listening, listen } from "@windowsill/backend/listen";
 import { pino } from "pino";
+import { createLocalApple } from "./localApple";
 import { createLocalPush } from "./localPush";
 import { createMailbox } from "./mailbox";
 import { devRoutes } from "./routes";
@@ -19,18 +21,26 @@ export interface DevSettings {
   allowedOrigins: string[];
 }
 
-/** The real app, handed a local mailbox, push and a settable clock, with the `/dev` routes. */
+/** The real app, handed a local mailbox, push, Apple and a settable clock, with the `/dev` routes. */
 export async function startDevServer(settings: DevSettings): Promise<Listening> {
   await migrateDatabase(settings.databaseUrl);
   const database = openDatabase(settings.databaseUrl);
   const log = pino({ level: "warn" });
-  const standIns = { clock: createSettableClock(), mail: createMailbox(), push: createLocalPush() };
+  const clock = createSettableClock();
+  const standIns = {
+    clock,
+    mail: createMailbox(),
+    push: createLocalPush(),
+    apple: createLocalApple(clock),
+  };
   const deps: Dependencies = {
     ...database,
     ...standIns,
     log,
     events: createPostgresEvents(database.client, log),
     media: createMediaFolder(settings.mediaDir),
+    sendLimit: createSendLimit(),
+    trustedProxies: [],
     allowedOrigins: settings.allowedOrigins,
   };
   const app = createApp(deps);

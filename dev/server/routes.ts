@@ -6,6 +6,7 @@ import type { Endpoints } from "@windowsill/shared/endpoint";
 import { idSchema, instantSchema } from "@windowsill/shared/fields";
 import { emailSchema, tokenSchema } from "@windowsill/shared/signIn";
 import { z } from "zod";
+import type { LocalApple } from "./localApple";
 import type { LocalPush } from "./localPush";
 import type { Mailbox } from "./mailbox";
 import type { SettableClock } from "./settableClock";
@@ -21,6 +22,13 @@ const devApi = {
     summary: "Sign in as anyone",
     body: z.object({ email: emailSchema }),
     response: tokenSchema,
+  },
+  apple: {
+    method: "POST",
+    path: "/dev/apple",
+    summary: "Get what Apple would give a phone, for `POST /auth/apple`",
+    body: z.object({ email: emailSchema, nonce: z.string() }),
+    response: z.object({ identityToken: z.string(), authorizationCode: z.string() }),
   },
   readClock: { method: "GET", path: "/dev/clock", summary: "Read the clock", response: time },
   setClock: {
@@ -58,14 +66,16 @@ interface StandIns {
   clock: SettableClock;
   mail: Mailbox;
   push: LocalPush;
+  apple: LocalApple;
 }
 
-export function devRoutes({ clock, mail, push }: StandIns): Route[] {
+export function devRoutes({ clock, mail, push, apple }: StandIns): Route[] {
   return [
     bareRoute(devApi.login, async ({ db }, { body }) => {
       const userId = await accountFor(db, body.email, clock.now());
       return startSession(db, userId, clock.now(), "Test login");
     }),
+    bareRoute(devApi.apple, (_, { body }) => apple.authorise(body)),
     bareRoute(devApi.readClock, async () => ({ now: clock.now().toISOString() })),
     bareRoute(devApi.setClock, async ({ events }, { body }) => {
       clock.set(body.now);

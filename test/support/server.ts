@@ -1,7 +1,8 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { createPostgresEvents } from "@windowsill/backend/adapters/postgresEvents";
 import { createApp } from "@windowsill/backend/app";
 import { openDatabase } from "@windowsill/backend/db/database";
+import { createSendLimit } from "@windowsill/backend/lib/sendLimit";
 import { accountFor, startSession } from "@windowsill/backend/services/sessions";
 import axios from "axios";
 import { pino } from "pino";
@@ -40,11 +41,18 @@ export async function startTestServer(overrides = {}) {
     mail: createMailbox(),
     media: createMemoryMedia(clock),
     push: { send: async (pushToken, alert) => void pushes.push({ pushToken, alert }) },
+    sendLimit: createSendLimit(),
+    trustedProxies: [],
     allowedOrigins: [],
     ...overrides,
   };
   const app = createApp(deps);
-  const fetch = async (input, init) => app.fetch(new Request(input, init));
+  const fetchFrom = (remoteAddress) => async (input, init) => {
+    const request = new Request(input, init);
+    const incoming = { socket: { remoteAddress }, headers: Object.fromEntries(request.headers) };
+    return app.fetch(request, { incoming });
+  };
+  const fetch = fetchFrom("127.0.0.1");
 
   clock.set(MONDAY_NOON);
   beforeEach(() => clock.set(MONDAY_NOON));
@@ -53,12 +61,12 @@ export async function startTestServer(overrides = {}) {
     await dropDatabase(name);
   });
 
-  /** An axios client that resolves whatever the status. */
-  function client(token) {
+  /** An axios client that resolves whatever the status. Each seems to have an address of its own. */
+  function client(token, address = `10.${randomBytes(3).join(".")}`) {
     return axios.create({
       baseURL: "http://windowsill.test",
       adapter: "fetch",
-      env: { fetch },
+      env: { fetch: fetchFrom(address) },
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       validateStatus: null,
     });

@@ -6,6 +6,11 @@ CREATE TYPE "public"."ritual_type" AS ENUM('picks', 'wyr', 'question');--> state
 CREATE TYPE "public"."action_kind" AS ENUM('answer', 'doodle', 'photo', 'tap', 'nudge', 'note');--> statement-breakpoint
 CREATE TYPE "public"."couple_status" AS ENUM('pending', 'active', 'dissolved');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('doodle', 'nudge', 'note', 'note_due', 'moment', 'bloom');--> statement-breakpoint
+CREATE TABLE "one_time_secrets" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -25,6 +30,12 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash"),
 	CONSTRAINT "sessions_widget_token_hash_unique" UNIQUE("widget_token_hash"),
 	CONSTRAINT "sessions_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"tries" integer NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -66,7 +77,8 @@ CREATE TABLE "notes" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"body" text NOT NULL,
 	"open_at" timestamp (3) with time zone NOT NULL,
-	"opened_at" timestamp (3) with time zone
+	"opened_at" timestamp (3) with time zone,
+	"announced" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "nudges" (
@@ -182,6 +194,7 @@ CREATE TABLE "notices" (
 	"seat" text NOT NULL,
 	"kind" "notice_kind" NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
+	"until" timestamp (3) with time zone,
 	"ref_id" uuid NOT NULL,
 	"detail" text,
 	CONSTRAINT "notices_couple_id_seat_kind_at_ref_id_pk" PRIMARY KEY("couple_id","seat","kind","at","ref_id")
@@ -210,15 +223,19 @@ ALTER TABLE "actions" ADD CONSTRAINT "actions_couple_id_couples_id_fk" FOREIGN K
 ALTER TABLE "members" ADD CONSTRAINT "members_couple_id_couples_id_fk" FOREIGN KEY ("couple_id") REFERENCES "public"."couples"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_couple_id_couples_id_fk" FOREIGN KEY ("couple_id") REFERENCES "public"."couples"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "receipts_created_at_index" ON "receipts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "doodles_couple_id_created_at_id_index" ON "doodles" USING btree ("couple_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "doodles_user_id_couple_id_created_at_index" ON "doodles" USING btree ("user_id","couple_id","created_at");--> statement-breakpoint
 CREATE INDEX "moments_couple_id_started_at_id_index" ON "moments" USING btree ("couple_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "moments_started_by_index" ON "moments" USING btree ("started_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "moments_one_open" ON "moments" USING btree ("couple_id") WHERE "moments"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "notes_couple_id_created_at_id_index" ON "notes" USING btree ("couple_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_user_id_index" ON "notes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "notes_unopened" ON "notes" USING btree ("couple_id","open_at","id") WHERE "notes"."opened_at" is null;--> statement-breakpoint
+CREATE INDEX "notes_unannounced" ON "notes" USING btree ("open_at") WHERE not "notes"."announced";--> statement-breakpoint
 CREATE INDEX "nudges_user_id_day_index" ON "nudges" USING btree ("user_id","day");--> statement-breakpoint
-CREATE INDEX "nudges_couple_id_index" ON "nudges" USING btree ("couple_id");--> statement-breakpoint
+CREATE INDEX "nudges_couple_id_day_index" ON "nudges" USING btree ("couple_id","day");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_moment_id_user_id_index" ON "photos" USING btree ("moment_id","user_id");--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_couple_id_index" ON "photos" USING btree ("couple_id");--> statement-breakpoint

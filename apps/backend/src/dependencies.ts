@@ -1,5 +1,7 @@
 import type { Logger } from "pino";
 import type { Database } from "./db/database";
+import type { SendLimit } from "./lib/sendLimit";
+import type { AppleService } from "./ports/apple";
 import type { Clock } from "./ports/clock";
 import type { EventBus } from "./ports/events";
 import type { MailService } from "./ports/mail";
@@ -14,6 +16,10 @@ export interface Dependencies extends Database {
   mail: MailService;
   media: MediaStore;
   push?: PushService;
+  apple?: AppleService;
+  sendLimit: SendLimit;
+  /** The addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
   /** The web origins whose pages may call the API. */
   allowedOrigins: readonly string[];
 }

@@ -64,6 +64,7 @@ export function route<E extends Endpoint>(
 ): Route {
   async function identify(deps: Dependencies, c: Context): Promise<Caller<E>> {
     const visit = await beginVisit(deps, readToken(c));
+    if (endpoint.method !== "GET") deps.sendLimit.count(visit.userId, visit.now);
     return (endpoint.queueable ? { ...visit, envelope: readEnvelope(c) } : visit) as Caller<E>;
   }
   return defineRoute(endpoint, identify, handle);

@@ -1,5 +1,14 @@
 import type { Topic } from "@windowsill/shared/account";
-import { index, jsonb, pgTable, primaryKey, smallint, text, uuid } from "drizzle-orm/pg-core";
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { cascade, instant } from "../columns";
 
 export const users = pgTable("users", {
@@ -40,5 +49,18 @@ export const sessions = pgTable(
 export const receipts = pgTable(
   "receipts",
   { ...ofUser, key: text().notNull(), result: jsonb(), createdAt: instant().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+  (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
 );
+
+/** Sign-in codes and Apple nonces. A code is hashed with its address, which is not kept. */
+export const oneTimeSecrets = pgTable("one_time_secrets", {
+  hash: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
+
+/** Tries since `startedAt`. The key is a hash, so that no address is kept. */
+export const throttles = pgTable("throttles", {
+  key: text().primaryKey(),
+  tries: integer().notNull(),
+  startedAt: instant().notNull(),
+});
