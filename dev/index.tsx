@@ -4,7 +4,11 @@ import Constants from "expo-constants";
 import { startDeviceServices } from "../apps/windowsill/src/adapters/deviceServices";
 import { Windowsill } from "../apps/windowsill/src/shell/Windowsill";
 
-const apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? "http://127.0.0.1:8787";
+// Whoever opens a browser phone names its server, so that one web build can talk to many.
+const apiUrl: string =
+  globalThis.localStorage?.getItem("windowsill.dev.apiUrl") ??
+  Constants.expoConfig?.extra?.apiUrl ??
+  "http://127.0.0.1:8787";
 const device = startDeviceServices(apiUrl);
 const services = { apiUrl, ...device };
 

@@ -1,0 +1,55 @@
+import { spawn } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { fileURLToPath } from "node:url";
+import { createDatabase, dropDatabase, urlOfDatabase } from "../../../dev/server/database";
+
+const DEV_ENTRY = fileURLToPath(new URL("../../../dev/server/main.ts", import.meta.url));
+
+function announcedAddress(server) {
+  return new Promise((resolve, reject) => {
+    server.once("exit", () => reject(new Error("The dev server stopped before it was listening.")));
+    createInterface(server.stdout).on("line", (line) => {
+      const [, address] = line.match(/^The API is at (\S+)/) ?? [];
+      if (address) resolve(address);
+      else console.log(line);
+    });
+  });
+}
+
+/** The dev entry point on a free port, with a database, media folder and clock of its own. */
+export async function startApiServer(allowedOrigin) {
+  const name = `windowsill_browser_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = urlOfDatabase(name);
+  const mediaDir = await mkdtemp(path.join(tmpdir(), "windowsill-media-"));
+  await createDatabase(name);
+  const server = spawn(process.execPath, ["--import", "tsx", DEV_ENTRY], {
+    stdio: ["ignore", "pipe", "inherit"],
+    env: {
+      ...process.env,
+      HOST: "127.0.0.1",
+      PORT: "0",
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIR: mediaDir,
+      ALLOWED_ORIGINS: allowedOrigin,
+    },
+  });
+  const exited = once(server, "exit");
+
+  async function stop() {
+    server.kill("SIGKILL");
+    await exited;
+    await Promise.all([dropDatabase(name), rm(mediaDir, { recursive: true })]);
+  }
+
+  try {
+    return { url: await announcedAddress(server), databaseUrl, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
