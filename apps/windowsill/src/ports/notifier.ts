@@ -1,5 +1,3 @@
-export type NotificationPermission = "unasked" | "granted" | "denied";
-
 export interface LocalNotification {
   /** A later notification with the same key takes this one's place. */
   key: string;
@@ -13,8 +11,8 @@ export interface PlannedNotification extends LocalNotification {
 
 /** Notifications raised by the phone itself, and the badge on the app's icon. */
 export interface Notifier {
-  permission(): Promise<NotificationPermission>;
-  askPermission(): Promise<NotificationPermission>;
+  isAllowed(): Promise<boolean>;
+  askPermission(): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
   /** Replaces everything that was scheduled before. */
   schedule(plan: PlannedNotification[]): Promise<void>;

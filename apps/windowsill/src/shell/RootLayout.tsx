@@ -2,6 +2,7 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, type ReactNode, useEffect } from "react";
+import { DeviceEffects } from "../device/DeviceEffects";
 import { useSession, useSessionState } from "../hooks/useSession";
 import { useTask } from "../hooks/useTask";
 import { ErrorState } from "../ui/ErrorState";
@@ -43,6 +44,7 @@ export function RootLayout(): ReactNode {
   return (
     <AccountScope account={session.account}>
       <StatusBar style="auto" />
+      <DeviceEffects />
       <Routes owner={session.account} />
     </AccountScope>
   );
