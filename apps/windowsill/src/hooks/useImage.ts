@@ -2,10 +2,10 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import type { StoredEntry } from "../sync/sends";
 import { useAccount } from "./useAccount";
 
-type Source = string | StoredEntry["image"] | null;
+export type ImageSource = string | StoredEntry["image"] | null;
 
 /** A URI that `Image` can show, for an `imageUrl` of the server or an outbox entry's `image`. */
-export function useImage(source: Source): { uri: string | undefined; failed: boolean } {
+export function useImage(source: ImageSource): { uri: string | undefined; failed: boolean } {
   const { images, outbox } = useAccount();
   const { data, errorUpdateCount } = useQuery({
     queryKey: ["image", source],

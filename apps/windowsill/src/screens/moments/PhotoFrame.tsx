@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "../../ui/Text";
+import { radius, space, type Tone, useTheme } from "../../ui/theme";
+
+type Props = { name: string; tone: Tone; children: ReactNode };
+
+/** One person's half of a moment, like an instant print with their name below. */
+export function PhotoFrame({ name, tone, children }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.print, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View style={styles.picture}>{children}</View>
+      <Text variant="eyebrow" tone={tone} numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+export function SideBySide({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.pair}>{children}</View>;
+}
+
+const MARGIN = radius.md - radius.sm;
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: space.sm },
+  print: { flex: 1, padding: MARGIN, borderRadius: radius.md },
+  picture: { aspectRatio: 3 / 4 },
+  name: { paddingHorizontal: MARGIN, paddingTop: space.sm, paddingBottom: 2 },
+});
