@@ -3,18 +3,36 @@ import type { Dependencies } from "./dependencies";
 import { Refusal } from "./lib/refusal";
 import { preflightReply, replying } from "./middleware/reply";
 import { accountRoutes } from "./routes/account";
+import { dateRoutes } from "./routes/dates";
+import { doodleRoutes } from "./routes/doodles";
+import { endingRoutes } from "./routes/endings";
 import { healthRoutes } from "./routes/health";
 import { homeRoutes } from "./routes/home";
+import { keepsakeRoutes } from "./routes/keepsake";
+import { momentRoutes } from "./routes/moments";
+import { noteRoutes } from "./routes/notes";
+import { nudgeRoutes } from "./routes/nudges";
 import { pairingRoutes } from "./routes/pairing";
 import { ritualRoutes } from "./routes/rituals";
 import type { Route } from "./routes/route";
+import { signInRoutes } from "./routes/signIn";
+import { widgetRoutes } from "./routes/widget";
 
 const allRoutes = [
   ...healthRoutes,
+  ...signInRoutes,
   ...accountRoutes,
   ...pairingRoutes,
   ...homeRoutes,
   ...ritualRoutes,
+  ...doodleRoutes,
+  ...widgetRoutes,
+  ...nudgeRoutes,
+  ...noteRoutes,
+  ...momentRoutes,
+  ...keepsakeRoutes,
+  ...dateRoutes,
+  ...endingRoutes,
 ];
 
 export function mountRoutes(app: Hono, deps: Dependencies, routes: Route[]): void {

@@ -19,8 +19,7 @@ export function activeWorld({ world }: Visit): World {
   return world;
 }
 
-/** The world that a row belongs to, active or closed. Another couple's looks like no row at all. */
-export async function worldOwning(visit: Visit, coupleId: string): Promise<World> {
+async function worldById(visit: Visit, coupleId: string): Promise<World> {
   if (visit.world?.id === coupleId) return visit.world;
   const [row] = await findMembership(visit.deps.db, { coupleId, userId: visit.userId });
   const world = row && toWorld(row, visit.now);
@@ -28,9 +27,18 @@ export async function worldOwning(visit: Visit, coupleId: string): Promise<World
   return world;
 }
 
+/** A row found by id, with its world, active or closed. Another couple's looks like no row. */
+export async function withWorld<Row extends { coupleId: string }>(
+  visit: Visit,
+  [row]: Row[],
+): Promise<[Row, World]> {
+  if (!row) throw new Refusal("not_found");
+  return [row, await worldById(visit, row.coupleId)];
+}
+
 /** The world that a list is read from, with every ritual and milestone that is due in place. */
 export async function worldToList(visit: Visit, coupleId: string | undefined): Promise<World> {
-  const world = coupleId ? await worldOwning(visit, coupleId) : activeWorld(visit);
+  const world = coupleId ? await worldById(visit, coupleId) : activeWorld(visit);
   if (world.filledThrough < world.today) await catchUp(visit.deps, world.id, visit.now);
   return world;
 }

@@ -60,7 +60,8 @@ async function streakWith({ tx, couple }: Change, day: string): Promise<Streak> 
   return streakOf([day, ...active.map((row) => row.day)], couple.skippedDays);
 }
 
-async function bloom({ tx, couple, world, now }: Change, generation: number): Promise<void> {
+async function bloom(change: Change, generation: number): Promise<void> {
+  const { tx, couple, world } = change;
   const { id: coupleId, today } = world;
   const refId = randomUUID();
   const days = daysBetween(couple.plantedOn, today) + 1;
@@ -68,14 +69,7 @@ async function bloom({ tx, couple, world, now }: Change, generation: number): Pr
   await tx.update(couples).set({ plantedOn: today }).where(eq(couples.id, coupleId));
   await remember(tx, { coupleId, kind: "bloom", refId, day: today });
   for (const seat of seats) {
-    await leaveNotice(tx, {
-      coupleId,
-      seat,
-      kind: "bloom",
-      refId,
-      at: now,
-      detail: `${generation}`,
-    });
+    await leaveNotice(change, { seat, kind: "bloom", refId, detail: String(generation) });
   }
 }
 

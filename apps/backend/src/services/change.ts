@@ -2,6 +2,8 @@ import { type AlertKind, alertFrom } from "@windowsill/shared/alerts";
 import type { WorldEvent } from "@windowsill/shared/events";
 import type { Db } from "../db/database";
 import type { Couple } from "../db/schema/worlds";
+import { Refusal } from "../lib/refusal";
+import { activeWorld } from "./access";
 import { lockCouple } from "./coupleLock";
 import { pushAlert } from "./push";
 import type { Visit, World } from "./visit";
@@ -28,6 +30,17 @@ export async function changeWorld<T>(
   });
   for (const effect of afterCommit) effect();
   return result;
+}
+
+/** A change that a closed world does not allow, even one that closed a moment ago. */
+export function changeActiveWorld<T>(
+  visit: Visit,
+  work: (change: Change) => Promise<T>,
+): Promise<T> {
+  return changeWorld(visit, activeWorld(visit), (change) => {
+    if (change.couple.status !== "active") throw new Refusal("world_changed");
+    return work(change);
+  });
 }
 
 /** Sends an event to the partner's sockets and, unless told not to, to the visitor's own. */

@@ -1,12 +1,11 @@
 import { eq } from "drizzle-orm";
 import { couples } from "../db/schema/worlds";
 import { moveCalendar } from "../domain/calendar";
-import { activeWorld } from "./access";
-import { announce, changeWorld } from "./change";
+import { announce, changeActiveWorld } from "./change";
 import type { Visit } from "./visit";
 
 export function setCoupleZone(visit: Visit, timezone: string): Promise<void> {
-  return changeWorld(visit, activeWorld(visit), async (change) => {
+  return changeActiveWorld(visit, async (change) => {
     const { tx, couple, now } = change;
     const { zoneChange, skipped } = moveCalendar(couple, timezone, now);
     await tx

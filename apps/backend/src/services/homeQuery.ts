@@ -44,6 +44,7 @@ function newestNotices(now: SQL): SQL<Notice[] | null> {
       from ${notices}
       where ${notices.coupleId} = ${couples.id} and ${notices.seat} = ${members.seat}
         and ${notices.kind} = wanted and ${notices.at} <= ${now}
+        and (${notices.until} is null or ${notices.until} > ${now})
       order by ${notices.at} desc limit 1
     ) newest)`;
 }

@@ -2,19 +2,28 @@ import type { Notice, NoticeKind } from "@windowsill/shared/home";
 import { and, eq, lte } from "drizzle-orm";
 import { prepared, preparedInsert, type Slots } from "../db/prepared";
 import { notices } from "../db/schema/worlds";
-import type { Seat } from "../domain/seats";
+import { otherSeat, type Seat } from "../domain/seats";
 import type { Change } from "./change";
 import { receive, type Send } from "./sends";
 
 type Reference = { coupleId: string; refId: string };
 
-/** Puts a badge on Home for the person in `seat`. */
-export const leaveNotice = preparedInsert(notices, [
+interface NewNotice {
+  kind: NoticeKind;
+  refId: string;
+  seat?: Seat;
+  at?: Date;
+  until?: Date | null;
+  detail?: string | null;
+}
+
+const insertNotice = preparedInsert(notices, [
   "coupleId",
   "seat",
   "kind",
   "refId",
   "at",
+  "until",
   "detail",
 ]);
 
@@ -36,6 +45,12 @@ const deleteUpTo = prepared((db, slots: Slots<Reference & { seat: Seat; kind: No
     .limit(1);
   return db.delete(notices).where(and(sameKind, lte(notices.at, dismissedAt)));
 });
+
+/** Puts a badge on Home: the partner's, from now on, unless the notice says otherwise. */
+export async function leaveNotice({ tx, world, now }: Change, notice: NewNotice): Promise<void> {
+  const usual = { seat: otherSeat(world.seat), at: now, until: null, detail: null };
+  await insertNotice(tx, { coupleId: world.id, ...usual, ...notice });
+}
 
 /** Takes back both partners' notices about something. */
 export async function withdrawNotices({ tx, world }: Change, refId: string): Promise<void> {

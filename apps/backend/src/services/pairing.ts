@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { alertFrom } from "@windowsill/shared/alerts";
 import type { Parsed } from "@windowsill/shared/endpoint";
 import { limits } from "@windowsill/shared/limits";
 import type { Invite, pairingApi } from "@windowsill/shared/pairing";
-import { and, eq, or, sql } from "drizzle-orm";
+import { eq, or } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { users } from "../db/schema/accounts";
 import { dates } from "../db/schema/keepsake";
@@ -12,17 +13,9 @@ import { randomInviteCode } from "../domain/inviteCode";
 import { Refusal } from "../lib/refusal";
 import { lockCouple } from "./coupleLock";
 import { fillDueDays } from "./dueDays";
+import { lockMembership, memberIdsOf } from "./membership";
+import { pushAlert } from "./push";
 import type { Visit } from "./visit";
-
-/** Makes one person's changes of world take turns, and gives the couple that they are in. */
-export async function lockMembership(tx: Db, userId: string): Promise<string | undefined> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
-  const [member] = await tx
-    .select({ coupleId: members.coupleId })
-    .from(members)
-    .where(and(eq(members.userId, userId), sql`${members.current}`));
-  return member?.coupleId;
-}
 
 async function lockOwnPendingCouple(tx: Db, userId: string): Promise<Couple | null> {
   const coupleId = await lockMembership(tx, userId);
@@ -98,7 +91,7 @@ export async function joinWorld(
   { deps, userId, now }: Visit,
   { code, ...person }: Parsed<typeof pairingApi.join, "body">,
 ): Promise<{ id: string }> {
-  const { coupleId, both } = await deps.transaction(async (tx) => {
+  const { coupleId, to } = await deps.transaction(async (tx) => {
     const ownId = await lockMembership(tx, userId);
     // Both worlds are locked in order of id, so two people joining each other can't deadlock.
     const locked = await tx
@@ -120,10 +113,10 @@ export async function joinWorld(
     await tx.insert(members).values({ coupleId: invited.id, userId, seat: "joiner", ...person });
     await tx.update(users).set(person).where(eq(users.id, userId));
     await beginLifeTogether(tx, invited, now);
-    const both = await tx.select().from(members).where(eq(members.coupleId, invited.id));
-    return { coupleId: invited.id, both };
+    return { coupleId: invited.id, to: await memberIdsOf(tx, invited.id) };
   });
-  const to = both.map((member) => member.userId);
   deps.events.publish({ to, event: { type: "partner_joined", coupleId } });
+  const creatorId = to.find((id) => id !== userId);
+  if (creatorId) pushAlert(deps, creatorId, alertFrom(person.displayName, "joined", coupleId));
   return { id: coupleId };
 }

@@ -1,18 +1,15 @@
 import type { Parsed } from "@windowsill/shared/endpoint";
-import { chosenDay } from "@windowsill/shared/fields";
 import type { Ritual, ritualsApi } from "@windowsill/shared/rituals";
 import { and, desc, eq, lt, lte } from "drizzle-orm";
-import { z } from "zod";
 import { prepared, type Slots } from "../db/prepared";
 import { rituals } from "../db/schema/rituals";
 import { summariseRitual, viewRitual } from "../domain/ritualSeal";
-import { cutPage, readCursor } from "../lib/paging";
-import { worldOwning, worldToList } from "./access";
+import { cutPage, dayKey, readCursor } from "../lib/paging";
+import { withWorld, worldToList } from "./access";
 import { findRitual, headingColumns, type RitualRow, ritualIn } from "./ritualStore";
 import type { Visit, World } from "./visit";
 
 const PAGE_SIZE = 21;
-const cursorKey = z.tuple([chosenDay("The cursor")]);
 
 const selectPage = prepared(
   (db, slots: Slots<{ coupleId: string; today: string; before: string }>) =>
@@ -35,7 +32,7 @@ export async function listRituals(
   query: Parsed<typeof ritualsApi.list, "query">,
 ): Promise<Parsed<typeof ritualsApi.list, "response">> {
   const { id: coupleId, today, seat } = await worldToList(visit, query.coupleId);
-  const [before] = readCursor(query.cursor, cursorKey) ?? ["infinity"];
+  const [before] = readCursor(query.cursor, dayKey) ?? ["infinity"];
   const rows = await selectPage(visit.deps.db, { coupleId, today, before });
   const { page, nextCursor } = cutPage(rows, PAGE_SIZE, ({ day }) => [day]);
   return { rituals: page.map((heading) => summariseRitual(heading, seat)), nextCursor };
@@ -46,8 +43,7 @@ export async function findOwnRitual(
   visit: Visit,
   id: string,
 ): Promise<{ stored: RitualRow; world: World }> {
-  const row = await findRitual(visit.deps.db, id);
-  const world = await worldOwning(visit, row.coupleId);
+  const [row, world] = await withWorld(visit, [await findRitual(visit.deps.db, id)]);
   return { stored: ritualIn(world, row), world };
 }
 

@@ -3,7 +3,7 @@ import { prepared, type Slots } from "../db/prepared";
 import { receipts } from "../db/schema/accounts";
 import { Refusal } from "../lib/refusal";
 import { activeWorld } from "./access";
-import { type Change, changeWorld } from "./change";
+import { type Change, changeActiveWorld } from "./change";
 import type { Visit, World } from "./visit";
 
 /** What the outbox says about a send. */
@@ -59,10 +59,9 @@ export async function receive<T>(
 ): Promise<T> {
   const { userId, now, envelope } = send;
   const { key } = envelope;
-  const world = destinationOf(send);
+  destinationOf(send);
   try {
-    return await changeWorld(send, world, async (change) => {
-      if (change.couple.status !== "active") throw new Refusal("world_changed");
+    return await changeActiveWorld(send, async (change) => {
       const outcome = await work({ ...change, envelope });
       if (!key) return outcome;
       const result = reread ? null : (outcome ?? null);

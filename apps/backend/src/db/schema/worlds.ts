@@ -96,8 +96,9 @@ export const notices = pgTable(
     ...ofCouple,
     seat: text({ enum: seats }).notNull(),
     kind: noticeKind().notNull(),
-    /** The notice shows from this instant on. */
+    /** The notice shows from `at` until it is dismissed, or `until` if that comes first. */
     at: instant().notNull(),
+    until: instant(),
     refId: uuid().notNull(),
     detail: text(),
   },
