@@ -1,0 +1,69 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { FlatList, Platform, StyleSheet } from "react-native";
+import { codeOf, isUnreachable, messageOf } from "../api/failure";
+import { LoadingState } from "../ui/LoadingState";
+import { Notice } from "../ui/Notice";
+import { layout, space } from "../ui/theme";
+import { Loaded } from "./Loaded";
+
+type Pages<Page> = UseInfiniteQueryResult<Page[]> & { loadMore: () => void };
+
+type Props<Page, Item> = {
+  query: Pages<Page>;
+  itemsOf: (pages: Page[]) => Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement | null;
+  /** Scrolls with the list, and is there even when nothing has loaded. */
+  header?: ReactElement | null;
+  columns?: number;
+};
+
+function NextPage({ query }: { query: Pages<unknown> }): ReactElement | null {
+  if (query.isFetchingNextPage) return <LoadingState label="Loading more" />;
+  if (!query.hasNextPage || !query.error) return null;
+  const action = { label: "Try again", onPress: query.loadMore };
+  return isUnreachable(query.error) ? (
+    <Notice message="Earlier ones need a connection." action={action} />
+  ) : (
+    <Notice kind="error" message={messageOf(query.error)} action={action} />
+  );
+}
+
+/** Fills a `Screen` that has `scroll={false}` and no padding. */
+export function PagedList<Page, Item>({
+  query,
+  itemsOf,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  columns = 1,
+}: Props<Page, Item>): ReactElement {
+  const pages = codeOf(query.error) === "not_found" ? undefined : query.data;
+  return (
+    <FlatList
+      data={itemsOf(pages ?? [])}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderItem(item)}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 ? styles.row : undefined}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={query.hasNextPage ? <NextPage query={query} /> : null}
+      onEndReached={() => !query.error && query.loadMore()}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={Platform.OS === "web" ? 0 : undefined}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { outlineOffset: -2 },
+  content: { flexGrow: 1, gap: space.md, padding: layout.gutter, paddingTop: space.sm },
+  row: { gap: space.md },
+});
