@@ -10,7 +10,9 @@ import { type Home, homeApi } from "@windowsill/shared/home";
 import type { z } from "zod";
 import type { AnyArgs, Args, Reply } from "../api/client";
 import { keyOf, readOptions } from "../api/reads";
+import { applyUnsent } from "../sync/applyUnsent";
 import { useAccount } from "./useAccount";
+import { useUnsent } from "./useUnsent";
 
 type Read = Endpoint & { method: "GET" };
 type Page = { nextCursor: string | null };
@@ -62,6 +64,11 @@ export function useMe(): Me {
 
 /** It never has data for someone who is unpaired. */
 export function useHome(): UseQueryResult<Home> {
-  const { coupleId } = useAccount();
-  return useRead(homeApi.read, {}, { enabled: coupleId !== null });
+  const { client, coupleId } = useAccount();
+  const unsent = useUnsent();
+  return useQuery({
+    ...readOptions(client, homeApi.read),
+    enabled: coupleId !== null,
+    select: (home) => applyUnsent(home, unsent),
+  });
 }

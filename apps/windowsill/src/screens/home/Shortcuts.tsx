@@ -1,0 +1,57 @@
+import type { Notice, NoticeKind } from "@windowsill/shared/home";
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import Camera from "lucide-react-native/icons/camera";
+import Heart from "lucide-react-native/icons/heart";
+import Mail from "lucide-react-native/icons/mail";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Badge } from "../../ui/Badge";
+import { Card } from "../../ui/Card";
+import { Icon } from "../../ui/Icon";
+import { Text } from "../../ui/Text";
+import { radius, space } from "../../ui/theme";
+
+const shortcuts: { label: string; icon: LucideIcon; route: string; news: NoticeKind[] }[] = [
+  { label: "Draw", icon: Pencil, route: "/draw", news: [] },
+  { label: "Nudge", icon: Heart, route: "/nudge", news: ["nudge"] },
+  { label: "Note", icon: Mail, route: "/notes", news: ["note", "note_due"] },
+  { label: "Photo", icon: Camera, route: "/moments", news: ["moment"] },
+];
+
+const LARGE_TEXT = 1.3;
+
+export function Shortcuts({ notices }: { notices: Notice[] }): ReactElement {
+  const twoByTwo = useWindowDimensions().fontScale > LARGE_TEXT;
+  return (
+    <View style={styles.row}>
+      {shortcuts.map(({ label, icon, route, news }) => (
+        <Card
+          key={label}
+          onPress={() => router.navigate(route)}
+          style={[styles.shortcut, twoByTwo && styles.half]}
+        >
+          <Icon icon={icon} />
+          <Text variant="label">{label}</Text>
+          {notices.some(({ kind }) => news.includes(kind)) && <Badge style={styles.badge} />}
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  shortcut: {
+    flexGrow: 1,
+    flexBasis: "20%",
+    alignItems: "center",
+    gap: 2,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  half: { flexBasis: "40%" },
+  badge: { position: "absolute", top: 6, right: space.sm },
+});
