@@ -94,6 +94,9 @@ export async function openOutbox(options: Options): Promise<Outbox> {
       const caughtUp = onDelivered(entry, reply);
       awaited.get(key)?.(reply);
       awaited.delete(key);
+      store.setState(({ deliveries }) => ({
+        deliveries: { ...deliveries, [kind]: { key, reply } },
+      }));
       await caughtUp;
       await queue.remove(key);
     } catch (error) {

@@ -13,6 +13,8 @@ export type OutboxState = {
   unreadable: string[];
   /** How many tries of each kind have failed in a row. */
   failures: Partial<Record<SendKind, number>>;
+  /** The latest 2xx of each kind. It tells of entries from before a restart, which nobody awaits. */
+  deliveries: Partial<Record<SendKind, { key: string; reply: unknown }>>;
 };
 
 export type Content = { id?: string; body?: unknown; image?: { uri: string; type: ImageType } };
@@ -43,6 +45,7 @@ export async function openOutboxStore(
     entries: records.flatMap(({ entry }) => entry ?? []).sort((a, b) => a.order - b.order),
     unreadable: records.filter(({ entry }) => !entry).map(({ name }) => name),
     failures: {},
+    deliveries: {},
   }));
   const find = (key: string) => store.getState().entries.find((entry) => entry.key === key);
 

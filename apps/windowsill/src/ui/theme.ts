@@ -1,6 +1,6 @@
 import { Platform, type TextStyle, useColorScheme } from "react-native";
 
-const lightColors = {
+export const lightColors = {
   paper: "#FBF6EE",
   card: "#FFFFFF",
   line: "#EBE1D3",
