@@ -1,6 +1,7 @@
 import { homeApi } from "@windowsill/shared/home";
 import { ritualsApi } from "@windowsill/shared/rituals";
 import { expect, test } from "vitest";
+import { readAll } from "../support/pages";
 import { playToday } from "../support/play";
 import { startTestServer } from "../support/server";
 
@@ -141,12 +142,7 @@ test("365 days give one ritual a day, of the right type, with no prompt repeated
     server.advance({ days: 1 });
     if (day % 9 < 2) await ana.home();
   }
-  const year = [];
-  for (let cursor = ""; cursor !== null;) {
-    const { data } = await ana.get("/rituals", { params: { cursor } });
-    year.unshift(...data.rituals.reverse());
-    cursor = data.nextCursor;
-  }
+  const year = (await readAll(ana, "/rituals", "rituals")).reverse();
   const week = ["picks", "wyr", "picks", "wyr", "picks", "wyr", "question"];
   expect(new Set(year.map(({ day }) => day)).size).toBe(365);
   expect(year.map(({ type }) => type)).toEqual(Array.from({ length: 365 }, (_, i) => week[i % 7]));

@@ -67,8 +67,11 @@ export async function limitBody(c: Context, maxSize: number, message?: string): 
 
 export async function readJson<T>(c: Context, schema: z.ZodType<T>): Promise<T> {
   await limitBody(c, limits.jsonBytes);
-  const body: unknown = await c.req.json().catch(() => {
-    throw new Refusal("bad_input", "The request isn’t valid JSON.");
-  });
+  const body: unknown = await c.req
+    .text()
+    .then((text) => JSON.parse(text || "{}"))
+    .catch(() => {
+      throw new Refusal("bad_input", "The request isn’t valid JSON.");
+    });
   return validate(schema, body);
 }

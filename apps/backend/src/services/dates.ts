@@ -87,11 +87,11 @@ export function addDate(
     if (kept && kept.count >= limits.datesPerWorld) {
       throw new Refusal("bad_input", `A world can keep up to ${limits.datesPerWorld} dates.`);
     }
-    const id = randomUUID();
-    await insertDate(tx, { id, coupleId: world.id, kind: "custom", ...fields });
+    const entry: StoredDate = { id: randomUUID(), kind: "custom", ...fields };
+    await insertDate(tx, { ...entry, coupleId: world.id });
     announce(delivery, { type: "dates_changed" });
-    return { id, today: world.today };
-  }).then(({ id, today }) => withNextOn({ id, kind: "custom", ...fields }, today));
+    return withNextOn(entry, world.today);
+  });
 }
 
 export function editDate(

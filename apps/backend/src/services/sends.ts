@@ -50,7 +50,7 @@ export function destinationOf(send: Send): World {
 
 /**
  * Applies a send to the active world, at most once per idempotency key. A repeat gets the first
- * result back. A result that holds content is not kept: pass `reread` to read it afresh instead.
+ * result back. A result that holds answers must not be kept: pass `reread` to read it afresh.
  */
 export async function receive<T>(
   send: Send,

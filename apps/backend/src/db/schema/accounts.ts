@@ -45,7 +45,7 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** One row per idempotency key. `result` never holds content. */
+/** One row per idempotency key. `result` never holds an answer, a line or a note. */
 export const receipts = pgTable(
   "receipts",
   { ...ofUser, key: text().notNull(), result: jsonb(), createdAt: instant().notNull() },
