@@ -1,17 +1,14 @@
-import { createMediaFolder } from "@windowsill/backend/adapters/mediaFolder";
-import { createPostgresEvents } from "@windowsill/backend/adapters/postgresEvents";
-import { createApp, mountRoutes } from "@windowsill/backend/app";
-import { openDatabase } from "@windowsill/backend/db/database";
-import { migrateDatabase } from "@windowsill/backend/db/migrate";
-import type { Dependencies } from "@windowsill/backend/dependencies";
-import { createSendLimit } from "@windowsill/backend/lib/sendLimit";
-import { type Listening, listen } from "@windowsill/backend/listen";
+import type { Listening } from "@windowsill/backend/listen";
+import { SettingsProblem } from "@windowsill/backend/settings";
+import { startServer } from "@windowsill/backend/start";
 import { pino } from "pino";
+import { SetupProblem } from "./database";
 import { createLocalApple } from "./localApple";
 import { createLocalPush } from "./localPush";
 import { createMailbox } from "./mailbox";
 import { devRoutes } from "./routes";
-import { createSettableClock } from "./settableClock";
+import { sampleRoute } from "./sample/route";
+import { createSettableClock, type SettableClock } from "./settableClock";
 
 export interface DevSettings {
   host: string;
@@ -21,36 +18,22 @@ export interface DevSettings {
   allowedOrigins: string[];
 }
 
-/** The real app, handed a local mailbox, push, Apple and a settable clock, with the `/dev` routes. */
-export async function startDevServer(settings: DevSettings): Promise<Listening> {
-  await migrateDatabase(settings.databaseUrl);
-  const database = openDatabase(settings.databaseUrl);
-  const log = pino({ level: "warn" });
-  const clock = createSettableClock();
+/** The real server, handed a local mailbox, push, Apple and a settable clock, with `/dev` routes. */
+export function startDevServer(
+  settings: DevSettings,
+  clock: SettableClock = createSettableClock(),
+): Promise<Listening> {
   const standIns = {
     clock,
     mail: createMailbox(),
     push: createLocalPush(),
     apple: createLocalApple(clock),
   };
-  const deps: Dependencies = {
-    ...database,
-    ...standIns,
-    log,
-    events: createPostgresEvents(database.client, log),
-    media: createMediaFolder(settings.mediaDir),
-    sendLimit: createSendLimit(),
-    trustedProxies: [],
-    allowedOrigins: settings.allowedOrigins,
-  };
-  const app = createApp(deps);
-  mountRoutes(app, deps, devRoutes(standIns));
-  const { port, stop } = await listen(deps, app, { host: settings.host, port: settings.port });
-  return {
-    port,
-    async stop(): Promise<void> {
-      await stop();
-      await database.client.end();
-    },
-  };
+  return startServer(
+    { ...settings, poolSize: 10, trustedProxies: [] },
+    { ...standIns, log: pino({ level: "warn" }) },
+    [...devRoutes(standIns), sampleRoute],
+  ).catch((error: unknown) => {
+    throw error instanceof SettingsProblem ? new SetupProblem(error.message) : error;
+  });
 }

@@ -1,4 +1,7 @@
+import { clearStaleRows } from "@windowsill/backend/jobs/staleRows";
 import { bareRoute, type Route } from "@windowsill/backend/routes/route";
+import { announceDueNotes } from "@windowsill/backend/services/dueNotes";
+import { expireMoments } from "@windowsill/backend/services/momentExpiry";
 import { pushAlert } from "@windowsill/backend/services/push";
 import { accountFor, startSession } from "@windowsill/backend/services/sessions";
 import type { Alert } from "@windowsill/shared/alerts";
@@ -77,9 +80,11 @@ export function devRoutes({ clock, mail, push, apple }: StandIns): Route[] {
     }),
     bareRoute(devApi.apple, (_, { body }) => apple.authorise(body)),
     bareRoute(devApi.readClock, async () => ({ now: clock.now().toISOString() })),
-    bareRoute(devApi.setClock, async ({ events }, { body }) => {
+    bareRoute(devApi.setClock, async (deps, { body }) => {
       clock.set(body.now);
-      events.publish({ to: "everyone", event: { type: "refetch" } });
+      // New days are left to reads and to their sweep, which would make a jump slow.
+      await Promise.all([announceDueNotes(deps), expireMoments(deps), clearStaleRows(deps)]);
+      deps.events.publish({ to: "everyone", event: { type: "refetch" } });
       return { now: clock.now().toISOString() };
     }),
     bareRoute(devApi.mail, async (_, { query }) => ({ messages: mail.read(query.to) })),

@@ -22,7 +22,8 @@ const MONDAY_NOON = "2027-03-01T12:00:00Z";
 export async function startTestServer(overrides = {}) {
   const name = `windowsill_test_${randomUUID().slice(0, 8)}`;
   await createDatabase(name, inject("templateDatabase"));
-  const database = openDatabase(urlOfDatabase(name));
+  const databaseUrl = urlOfDatabase(name);
+  const database = openDatabase(databaseUrl);
   const clock = createSettableClock();
   const [logs, pushes, signals] = [[], [], []];
   const log = pino({}, { write: (line) => logs.push(line) });
@@ -32,7 +33,7 @@ export async function startTestServer(overrides = {}) {
     clock,
     log,
     events: {
-      listen: bus.listen,
+      ...bus,
       publish(signal) {
         signals.push(signal);
         bus.publish(signal);
@@ -98,5 +99,19 @@ export async function startTestServer(overrides = {}) {
     signals.filter(({ to, event }) => event && to.includes(id)).map(({ event }) => event);
 
   const sql = database.client;
-  return { app, deps, sql, fetch, clock, logs, pushes, client, person, couple, advance, eventsFor };
+  return {
+    app,
+    deps,
+    sql,
+    databaseUrl,
+    fetch,
+    clock,
+    logs,
+    pushes,
+    client,
+    person,
+    couple,
+    advance,
+    eventsFor,
+  };
 }

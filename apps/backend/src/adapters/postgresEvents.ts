@@ -1,31 +1,46 @@
 import type { Logger } from "pino";
 import type { Sql } from "postgres";
-import { describeFailure } from "../lib/failures";
+import { describeFailure, isOutage } from "../lib/failures";
 import type { EventBus, Signal } from "../ports/events";
 
 const CHANNEL = "windowsill_events";
 // A notification holds 8,000 bytes, and a signal about 200.
 const SIGNALS_PER_NOTIFICATION = 25;
 
-export function createPostgresEvents(client: Sql, log: Logger): EventBus {
+interface PostgresEvents extends EventBus {
+  /** Resolves once what has been published is sent, or can't be. */
+  flush(): Promise<void>;
+}
+
+export function createPostgresEvents(client: Sql, log: Logger): PostgresEvents {
   const waiting: Signal[] = [];
-  let sending = false;
+  let sending: Promise<void> | undefined;
 
   // Notifications commit one at a time across the database, so a busy process sends them in bulk.
   async function sendWaiting(): Promise<void> {
-    sending = true;
     while (waiting.length > 0) {
-      await client
-        .notify(CHANNEL, JSON.stringify(waiting.splice(0, SIGNALS_PER_NOTIFICATION)))
-        .catch((error: unknown) => log.warn(describeFailure(error), "events not sent"));
+      const batch = waiting.splice(0, SIGNALS_PER_NOTIFICATION);
+      try {
+        await client.notify(CHANNEL, JSON.stringify(batch));
+      } catch (error) {
+        log.warn(describeFailure(error), "events not sent");
+        if (!isOutage(error)) continue;
+        // Other processes may have seen no gap, so these go out once the database is back.
+        waiting.unshift(...batch);
+        break;
+      }
     }
-    sending = false;
+    sending = undefined;
+  }
+
+  function startSending(): void {
+    if (waiting.length > 0) sending ??= sendWaiting();
   }
 
   return {
     publish(signal: Signal): void {
       waiting.push(signal);
-      if (!sending) void sendWaiting();
+      startSending();
     },
     async listen(onSignal: (signal: Signal) => void, onGap: () => void): Promise<void> {
       await client.listen(
@@ -33,8 +48,12 @@ export function createPostgresEvents(client: Sql, log: Logger): EventBus {
         (payload) => {
           for (const signal of JSON.parse(payload) as Signal[]) onSignal(signal);
         },
-        onGap,
+        () => {
+          startSending();
+          onGap();
+        },
       );
     },
+    flush: async () => sending,
   };
 }

@@ -1,3 +1,4 @@
+import type { Socket } from "node:net";
 import { drizzle, type PgRemoteDatabase } from "drizzle-orm/pg-proxy";
 import postgres from "postgres";
 
@@ -40,12 +41,20 @@ function toJson(value: unknown): string {
   return typeof value === "string" ? value : JSON.stringify(value);
 }
 
-export function openDatabase(url: string, poolSize = 10): Database {
+/** The driver's `socket` option, for sockets that are made elsewhere. */
+export function connectingWith(newSocket: () => Socket): postgres.Options<never>["socket"] {
+  return ({ path }, host, port) => newSocket().connect(path ? { path } : { host, port });
+}
+
+export function openDatabase(url: string, poolSize = 10, newSocket?: () => Socket): Database {
   const client = postgres(url, {
     max: poolSize,
     // While the database is away, requests fail within seconds and the pool keeps knocking.
     connect_timeout: 2,
-    backoff: () => 0.2,
+    backoff: () => 0.1,
+    socket: newSocket && connectingWith(newSocket),
+    // A process that is cut off mid-transaction must not keep a couple locked.
+    connection: { application_name: "windowsill", idle_in_transaction_session_timeout: 8000 },
     onnotice: () => {},
     types: {
       day: { to: 1082, from: [1082], serialize: String, parse: String },

@@ -4,9 +4,10 @@ interface Failure {
   frames?: string[];
 }
 
-// SQLSTATE classes 08, 53 and 57, the driver's own codes, and the system's network errors.
+// SQLSTATEs for a database that is lost, full, read-only or giving up on a transaction; then the
+// driver's own codes and the system's network errors.
 const OUTAGE =
-  /^(08|53|57|CONNECT|QUEUE_TIMEOUT|QUERY_TIMEOUT|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_)/;
+  /^(08|53|57|25006|25P03|40|CONNECT|(QUEUE|QUERY)_TIMEOUT|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_))/;
 
 function codeOf(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;

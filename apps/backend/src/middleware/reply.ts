@@ -32,8 +32,11 @@ function failureReply(error: unknown, route: string, log: Logger): Reply {
   if (error instanceof Refusal) {
     return jsonReply(refusals[error.code][0], { code: error.code, message: error.message });
   }
-  log.error({ route, ...describeFailure(error) }, "request failed");
-  return failureReply(new Refusal(isOutage(error) ? "unavailable" : "internal"), route, log);
+  const outage = isOutage(error);
+  const { frames, ...failure } = describeFailure(error);
+  // In an outage every request fails alike, and their frames would flood the log.
+  log.error({ route, ...failure, frames: outage ? undefined : frames }, "request failed");
+  return failureReply(new Refusal(outage ? "unavailable" : "internal"), route, log);
 }
 
 /**

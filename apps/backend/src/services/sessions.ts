@@ -2,6 +2,7 @@ import type { accountApi } from "@windowsill/shared/account";
 import type { Parsed } from "@windowsill/shared/endpoint";
 import { and, desc, eq, ne, type SQL } from "drizzle-orm";
 import type { Db } from "../db/database";
+import { missingIds } from "../db/missingIds";
 import { prepared, type Slots } from "../db/prepared";
 import { sessions, users } from "../db/schema/accounts";
 import { takeTurn } from "../db/takeTurn";
@@ -79,4 +80,8 @@ export function setPushToken({ deps, sessionId }: Visit, pushToken: string): Pro
     await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
     await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
   });
+}
+
+export function endedAmong(db: Db, sessionIds: string[]): Promise<string[]> {
+  return missingIds(db, sessionIds, [sessions.id]);
 }
