@@ -1,10 +1,22 @@
 import { type ReactElement, type Ref, useId, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { Field, type FieldProps } from "./Field";
 import { space, typeScale, useTheme } from "./theme";
 
 // No maxLength: it would silently cut pasted text, and it counts an emoji as several characters.
-type Props = FieldProps & Omit<TextInputProps, "maxLength"> & { ref?: Ref<TextInput> };
+type Props = FieldProps &
+  Omit<TextInputProps, "maxLength"> & {
+    ref?: Ref<TextInput>;
+    /** Starts as one line and wraps as it fills. Return submits it. */
+    grows?: boolean;
+  };
+
+// react-native-web knows only blurOnSubmit, which React Native has replaced.
+const growing: TextInputProps = {
+  multiline: true,
+  submitBehavior: "blurAndSubmit",
+  blurOnSubmit: true,
+};
 
 export function TextField({
   label,
@@ -13,6 +25,7 @@ export function TextField({
   hideLabel,
   counter,
   trailing,
+  grows,
   style,
   ...input
 }: Props): ReactElement {
@@ -29,6 +42,7 @@ export function TextField({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.softInk}
         cursorColor={colors.wax}
+        {...(grows && growing)}
         {...input}
         onFocus={(event) => {
           setActive(true);
@@ -38,7 +52,13 @@ export function TextField({
           setActive(false);
           input.onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline, { color: colors.ink }, style]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          grows && styles.grows,
+          { color: colors.ink },
+          style,
+        ]}
       />
     </Field>
   );
@@ -57,6 +77,12 @@ const styles = StyleSheet.create({
     // The box around it shows the focus.
     outlineStyle: "solid",
     outlineWidth: 0,
+  },
+  grows: {
+    alignSelf: "center",
+    maxHeight: 170,
+    lineHeight,
+    ...Platform.select<object>({ web: { fieldSizing: "content" } }),
   },
   multiline: { minHeight: 148, maxHeight: 260, lineHeight, textAlignVertical: "top" },
 });

@@ -3,19 +3,20 @@ import type { RitualSummary } from "@windowsill/shared/rituals";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useWorld } from "../../hooks/useWorld";
 import { Button } from "../../ui/Button";
 import { RitualRow } from "../rituals/RitualRow";
 import { useKeptAtHand } from "./useKeptAtHand";
 
-function Offer(props: { ritual: RitualSummary; partnerName: string }): ReactElement {
-  useKeptAtHand(props.ritual);
-  return <RitualRow {...props} />;
+function Offer({ ritual }: { ritual: RitualSummary }): ReactElement {
+  useKeptAtHand(ritual);
+  return <RitualRow ritual={ritual} world={useWorld()} />;
 }
 
-export function EarlierRitual({ home: { earlier, partner } }: { home: Home }): ReactElement {
+export function EarlierRitual({ earlier }: Pick<Home, "earlier">): ReactElement {
   return (
     <View>
-      {earlier && <Offer ritual={earlier} partnerName={partner.name} />}
+      {earlier && <Offer ritual={earlier} />}
       <Button
         variant="quiet"
         compact

@@ -26,7 +26,7 @@ function Today({ home }: { home: Home }): ReactElement {
       <WaitingGifts home={home} />
       <Shortcuts notices={home.notices} />
       <LatestDoodle home={home} now={now} />
-      <EarlierRitual home={home} />
+      <EarlierRitual earlier={home.earlier} />
     </>
   );
 }

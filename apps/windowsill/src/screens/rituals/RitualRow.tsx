@@ -3,29 +3,24 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useUnsent } from "../../hooks/useUnsent";
+import type { World } from "../../hooks/useWorld";
 import { formatDay } from "../../lib/when";
 import { Card } from "../../ui/Card";
 import { ListRow } from "../../ui/ListRow";
 import { RitualMark } from "./RitualMark";
-import { routeTo, standingInBrief, standingOf, typeNames } from "./standing";
+import { routeTo, standingInBrief, standingOf } from "./standing";
 
-type Props = {
-  ritual: RitualSummary;
-  /** Null in a closed world, where nothing waits for anyone. */
-  partnerName: string | null;
-  coupleId?: string;
-};
+type Props = { ritual: RitualSummary; world: World };
 
-export function RitualRow({ ritual, partnerName, coupleId }: Props): ReactElement {
+export function RitualRow({ ritual, world }: Props): ReactElement {
   const standing = standingOf(ritual, useUnsent());
-  const detail = partnerName ? standingInBrief(standing, partnerName) : typeNames[ritual.type];
   return (
     <Card style={styles.card}>
       <ListRow
         leading={<RitualMark standing={standing} size={38} />}
         title={ritual.title}
-        detail={`${formatDay(ritual.day, "short")} · ${detail}`}
-        onPress={() => router.navigate(routeTo(ritual, coupleId))}
+        detail={`${formatDay(ritual.day, "short")} · ${standingInBrief(standing, world)}`}
+        onPress={() => router.navigate(routeTo(ritual, world.coupleId))}
       />
     </Card>
   );

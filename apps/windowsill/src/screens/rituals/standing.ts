@@ -19,7 +19,13 @@ export function standingOf(ritual: RitualSummary, unsent: Entry[]): Standing {
   return answer.status === "refused" ? "refused" : "unsent";
 }
 
-export function standingInBrief(standing: Standing, partnerName: string): string {
+export function standingInBrief(
+  standing: Standing,
+  { partnerName, readOnly }: { partnerName: string; readOnly: boolean },
+): string {
+  if (readOnly && standing !== "ready" && standing !== "seen") {
+    return standing === "unplayed" ? "A quiet day" : "Stayed sealed";
+  }
   const words: Record<Standing, string> = {
     unplayed: "Still open",
     partner_played: `${partnerName} has played`,
@@ -32,7 +38,10 @@ export function standingInBrief(standing: Standing, partnerName: string): string
   return words[standing];
 }
 
-export function routeTo({ id, state }: RitualSummary, coupleId?: string): string {
+export function routeTo(
+  { id, state }: Pick<RitualSummary, "id" | "state">,
+  coupleId?: string,
+): string {
   const path = `/${state === "revealed" ? "reveal" : "ritual"}/${id}`;
   return coupleId ? `${path}?coupleId=${encodeURIComponent(coupleId)}` : path;
 }

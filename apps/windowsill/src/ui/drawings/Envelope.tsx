@@ -1,7 +1,7 @@
-import type { ReactElement } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { Animated, StyleSheet } from "react-native";
 import { G, Path, Rect } from "react-native-svg";
-import { during, useMotionValue } from "../motion";
+import { during, ease, useMotionValue } from "../motion";
 import { useTheme } from "../theme";
 import { useReducedMotion } from "../useReducedMotion";
 import { Layer } from "./Layer";
@@ -9,6 +9,8 @@ import { Seal } from "./Seal";
 
 type Props = {
   width?: number;
+  /** The seal is pressed on when this turns true. */
+  waxed?: boolean;
   /** From 0 to 1, the seal breaks, the flap lifts and both partners' cards rise. */
   opening?: Animated.Value;
 };
@@ -26,7 +28,7 @@ const cards = [
   { place: "translate(142 12) rotate(4)", fill: "#E8EAF8", ink: "#4B5596" },
 ];
 
-export function Envelope({ width = 280, opening }: Props): ReactElement {
+export function Envelope({ width = 280, waxed = true, opening }: Props): ReactElement {
   const { scheme, shadow } = useTheme();
   const reducedMotion = useReducedMotion();
   const sealed = useMotionValue(0);
@@ -34,6 +36,13 @@ export function Envelope({ width = 280, opening }: Props): ReactElement {
   const motion = (!reducedMotion && opening) || sealed;
   const paper = papers[scheme];
   const height = (width * 190) / 280;
+
+  const pressed = useMotionValue(Number(waxed));
+  useEffect(() => ease(pressed, Number(waxed)).start(), [pressed, waxed]);
+  const stamp = {
+    opacity: pressed,
+    transform: [{ scale: during(pressed, [0, 1], [reducedMotion ? 1 : 1.9, 1]) }],
+  };
 
   const envelope = {
     width,
@@ -84,9 +93,9 @@ export function Envelope({ width = 280, opening }: Props): ReactElement {
         <Path d={FLAP} transform="scale(1 1.03)" fill={paper.fold} />
         <Path d={FLAP} fill={paper.flap} />
       </Layer>
-      <View style={styles.seal}>
+      <Animated.View style={[styles.seal, stamp]}>
         <Seal size={width * 0.3} broken={opening && during(motion, [0, 0.4], [0, 1])} />
-      </View>
+      </Animated.View>
     </Animated.View>
   );
 }

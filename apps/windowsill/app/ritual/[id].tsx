@@ -1,0 +1,1 @@
+export { RitualScreen as default } from "../../src/screens/ritual/RitualScreen";

@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { Text } from "../../ui/Text";
+
+export function PrivacyNote({ fill }: { fill?: boolean }): ReactElement {
+  return (
+    <Text variant="caption" tone="softInk" centred fill={fill}>
+      Only you can see this until you have both played.
+    </Text>
+  );
+}
