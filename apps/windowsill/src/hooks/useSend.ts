@@ -5,7 +5,7 @@ import { useAccount } from "./useAccount";
 import { useTask } from "./useTask";
 import { useUnsent } from "./useUnsent";
 
-const NOT_STORED = "This couldn’t be saved on your device. Free some space and try again.";
+export const NOT_STORED = "This couldn’t be saved on your device. Free some space and try again.";
 
 interface Sender<K extends SendKind> {
   /** Resolves to whether it is safely in the outbox. Only then may its draft be cleared. */

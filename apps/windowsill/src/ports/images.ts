@@ -1,5 +1,7 @@
 export type ImageType = "image/png" | "image/jpeg";
 
+export type LocalImage = { uri: string; type: ImageType };
+
 /** What this platform's FormData takes as a file. */
 export type ImagePart = Blob | { uri: string; name: string; type: ImageType };
 

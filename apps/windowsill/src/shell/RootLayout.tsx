@@ -5,6 +5,8 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { DeviceEffects } from "../device/DeviceEffects";
 import { useSession, useSessionState } from "../hooks/useSession";
 import { useTask } from "../hooks/useTask";
+import { SavedDoodleToast } from "../screens/draw/SavedDoodleToast";
+import { NudgeToast } from "../screens/nudge/NudgeToast";
 import { ErrorState } from "../ui/ErrorState";
 import { useAppFonts } from "../ui/fonts";
 import { Screen } from "../ui/Screen";
@@ -46,6 +48,12 @@ export function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <DeviceEffects />
       <Routes owner={session.account} />
+      {session.account?.coupleId && (
+        <>
+          <SavedDoodleToast />
+          <NudgeToast />
+        </>
+      )}
     </AccountScope>
   );
 }

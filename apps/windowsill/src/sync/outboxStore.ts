@@ -1,7 +1,7 @@
 import { refusals } from "@windowsill/shared/refusals";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createTurns } from "../lib/inTurn";
-import type { ImageFolder, ImageType } from "../ports/images";
+import type { ImageFolder, LocalImage } from "../ports/images";
 import type { TextStorage } from "../ports/storage";
 import type { Owner } from "../state/owner";
 import { openShelf, parseStored } from "../state/shelf";
@@ -17,7 +17,7 @@ export type OutboxState = {
   deliveries: Partial<Record<SendKind, { key: string; reply: unknown }>>;
 };
 
-export type Content = { id?: string; body?: unknown; image?: { uri: string; type: ImageType } };
+export type Content = { id?: string; body?: unknown; image?: LocalImage };
 
 interface OutboxStore {
   store: StoreApi<OutboxState>;

@@ -9,7 +9,7 @@ import { refusalSchema } from "@windowsill/shared/refusals";
 import { ritualsApi } from "@windowsill/shared/rituals";
 import { z } from "zod";
 import type { Args, Reply } from "../api/client";
-import type { ImageType } from "../ports/images";
+import type { LocalImage } from "../ports/images";
 
 /** Every queueable endpoint. These names are stored on phones, so none may be changed. */
 export const sends = {
@@ -36,9 +36,7 @@ export function hasContent({ kind }: { kind: SendKind }): boolean {
 }
 
 export type SendArgs<K extends SendKind> = Args<Sends[K]> &
-  (Sends[K] extends { upload: true }
-    ? { image: { uri: string; type: ImageType } }
-    : { image?: undefined });
+  (Sends[K] extends { upload: true } ? { image: LocalImage } : { image?: undefined });
 
 export type SendReply<K extends SendKind> = Reply<Sends[K]>;
 

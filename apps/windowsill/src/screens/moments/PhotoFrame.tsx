@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../../ui/Text";
 import { radius, space, type Tone, useTheme } from "../../ui/theme";
 
-type Props = { name: string; tone: Tone; children: ReactNode };
+type Props = { name: string; tone: Tone; alone?: boolean; children: ReactNode };
 
 /** One person's half of a moment, like an instant print with their name below. */
-export function PhotoFrame({ name, tone, children }: Props): ReactElement {
+export function PhotoFrame({ name, tone, alone, children }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.print, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <View style={styles.picture}>{children}</View>
+      <View style={{ aspectRatio: alone ? 4 / 3 : 3 / 4 }}>{children}</View>
       <Text variant="eyebrow" tone={tone} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
@@ -27,6 +27,5 @@ const MARGIN = radius.md - radius.sm;
 const styles = StyleSheet.create({
   pair: { flexDirection: "row", gap: space.sm },
   print: { flex: 1, padding: MARGIN, borderRadius: radius.md },
-  picture: { aspectRatio: 3 / 4 },
   name: { paddingHorizontal: MARGIN, paddingTop: space.sm, paddingBottom: 2 },
 });

@@ -2,7 +2,7 @@ import { shareAsync } from "expo-sharing";
 import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactElement, useRef, useState } from "react";
 import { Share, StyleSheet, View } from "react-native";
-import { captureRef } from "react-native-view-shot";
+import { captureView } from "../../adapters/captureView";
 import { useTask } from "../../hooks/useTask";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
@@ -19,9 +19,7 @@ export function ShareInvite({ code }: { code: string }): ReactElement {
   const [previewing, setPreviewing] = useState(false);
   const asText = useTask(() => Share.share({ message: inviteMessage(code) }));
   const asPicture = useTask(async () => {
-    const file = await captureRef(card, { format: "png" });
-    // iOS gives a bare path where Android gives a URI.
-    await shareAsync(file.replace(/^\//, "file:///"), { mimeType: "image/png", UTI: "public.png" });
+    await shareAsync(await captureView(card), { mimeType: "image/png", UTI: "public.png" });
   });
 
   return (

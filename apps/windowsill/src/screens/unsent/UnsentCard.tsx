@@ -12,6 +12,7 @@ import { Chip } from "../../ui/Chip";
 import { Notice } from "../../ui/Notice";
 import { Text } from "../../ui/Text";
 import { space } from "../../ui/theme";
+import { KeepPhoto } from "./KeepPhoto";
 import { UnsentContent } from "./UnsentContent";
 
 const titles: Partial<Record<SendKind, string>> = {
@@ -59,6 +60,7 @@ export function UnsentCard({ entry, onDiscard }: Props): ReactElement {
           label={status === "waiting" ? "Waiting to send" : "Sending"}
         />
       )}
+      {kind === "photo" && refusal && <KeepPhoto image={entry.image} />}
       <View style={styles.actions}>
         <Button variant="quiet" compact label="Discard" onPress={onDiscard} />
         {!PAST_RETRYING.includes(refusal?.code ?? "") && (

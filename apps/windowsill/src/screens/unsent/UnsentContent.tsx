@@ -1,14 +1,14 @@
 import { ritualsApi, wordsFor } from "@windowsill/shared/rituals";
 import Eye from "lucide-react-native/icons/eye";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Image, StyleSheet } from "react-native";
-import { useImage } from "../../hooks/useImage";
+import { StyleSheet } from "react-native";
 import { useRead } from "../../hooks/useRead";
 import { formatDay } from "../../lib/when";
 import type { Entry, SendKind } from "../../sync/sends";
 import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
-import { radius } from "../../ui/theme";
+import { DoodleTile } from "../doodles/DoodleTile";
+import { Photo } from "../moments/Photo";
 
 /** Partners see each other's screens, so these stay hidden until asked for. */
 const SEALED: SendKind[] = ["answer", "note", "photo"];
@@ -30,20 +30,6 @@ function AnswerWords({ entry: { id = "", body } }: { entry: Entry<"answer"> }): 
   return <Words lines={[...chosen, body.because]} />;
 }
 
-function Picture({ entry }: { entry: Entry<"doodle" | "photo"> }): ReactNode {
-  const { uri } = useImage(entry.image);
-  if (!uri) return null;
-  return (
-    <Image
-      accessible
-      aria-label={`Your ${entry.kind}`}
-      source={{ uri }}
-      resizeMode="contain"
-      style={styles[entry.kind]}
-    />
-  );
-}
-
 export function UnsentContent({ entry }: { entry: Entry }): ReactNode {
   const [shown, setShown] = useState(!SEALED.includes(entry.kind));
   if (!shown) {
@@ -53,8 +39,9 @@ export function UnsentContent({ entry }: { entry: Entry }): ReactNode {
     case "answer":
       return <AnswerWords entry={entry} />;
     case "doodle":
+      return <DoodleTile source={entry.image} label="Your doodle" size={140} />;
     case "photo":
-      return <Picture entry={entry} />;
+      return <Photo source={entry.image} label="Your photo" whole style={styles.photo} />;
     case "line":
       return <Words lines={[entry.body.text ?? "Your line will be removed."]} />;
     case "nudge":
@@ -70,7 +57,4 @@ export function UnsentContent({ entry }: { entry: Entry }): ReactNode {
   }
 }
 
-const styles = StyleSheet.create({
-  doodle: { width: 140, height: 140, borderRadius: radius.md, backgroundColor: "white" },
-  photo: { width: "100%", aspectRatio: 1, borderRadius: radius.md },
-});
+const styles = StyleSheet.create({ photo: { aspectRatio: 1 } });

@@ -4,12 +4,12 @@ import { useStore } from "zustand";
 import { useAccount } from "../../hooks/useAccount";
 import { useUnsent } from "../../hooks/useUnsent";
 import { hasContent } from "../../sync/sends";
-import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { EmptyState } from "../../ui/EmptyState";
 import { goBack } from "../../ui/goBack";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
+import { DiscardDialog } from "./DiscardDialog";
 import { UnsentCard } from "./UnsentCard";
 
 export function UnsentScreen(): ReactElement {
@@ -40,13 +40,8 @@ export function UnsentScreen(): ReactElement {
           action={{ label: "Discard", onPress: () => setDiscarding(key) }}
         />
       ))}
-      <ConfirmDialog
+      <DiscardDialog
         visible={keys.includes(discarding)}
-        title="Discard this?"
-        message="It will be removed from this device, and Windowsill will stop trying to send it."
-        confirmLabel="Discard it"
-        cancelLabel="Keep it"
-        destructive
         onConfirm={() => outbox.discard(discarding)}
         onCancel={() => setDiscarding("")}
       />

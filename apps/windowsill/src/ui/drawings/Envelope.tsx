@@ -11,8 +11,9 @@ type Props = {
   width?: number;
   /** The seal is pressed on when this turns true. */
   waxed?: boolean;
-  /** From 0 to 1, the seal breaks, the flap lifts and both partners' cards rise. */
+  /** From 0 to 1, the seal breaks, the flap lifts and what it holds rises. */
   opening?: Animated.Value;
+  holds?: keyof typeof contents;
 };
 
 const VIEW_BOX = "0 0 280 190";
@@ -23,12 +24,20 @@ const papers = {
   dark: { inside: "#A8957A", side: "#CDBCA1", base: "#D5C5AB", flap: "#E2D4BC", fold: "#B5A284" },
 };
 
-const cards = [
-  { place: "translate(24 20) rotate(-4)", fill: "#FBE9E3", ink: "#B23F33" },
-  { place: "translate(142 12) rotate(4)", fill: "#E8EAF8", ink: "#4B5596" },
-];
+const contents = {
+  cards: [
+    { place: "translate(24 20) rotate(-4)", fill: "#FBE9E3", ink: "#B23F33" },
+    { place: "translate(142 12) rotate(4)", fill: "#E8EAF8", ink: "#4B5596" },
+  ],
+  letter: [{ place: "translate(26 16) scale(2 1)", fill: "#FFFFFF", ink: "#4B5596" }],
+};
 
-export function Envelope({ width = 280, waxed = true, opening }: Props): ReactElement {
+export function Envelope({
+  width = 280,
+  waxed = true,
+  opening,
+  holds = "cards",
+}: Props): ReactElement {
   const { scheme, shadow } = useTheme();
   const reducedMotion = useReducedMotion();
   const sealed = useMotionValue(0);
@@ -70,7 +79,7 @@ export function Envelope({ width = 280, waxed = true, opening }: Props): ReactEl
         <Path d={FLAP} fill={paper.side} />
       </Layer>
       <Layer viewBox={VIEW_BOX} style={{ transform: rise }}>
-        {cards.map(({ place, fill, ink }) => (
+        {contents[holds].map(({ place, fill, ink }) => (
           <G key={place} transform={place} stroke={ink} strokeLinecap="round">
             <Rect width={114} height={156} rx={12} fill={fill} strokeOpacity={0.18} />
             <Path d="M18 24H42" strokeWidth={5} />

@@ -1,0 +1,1 @@
+export { DoodlesScreen as default } from "../src/screens/doodles/DoodlesScreen";

@@ -1,0 +1,1 @@
+export { DrawScreen as default } from "../src/screens/draw/DrawScreen";

@@ -1,0 +1,30 @@
+import type { Moment } from "@windowsill/shared/moments";
+
+/** A moment closes on screen when its time is up, without waiting for a new read. */
+export function momentAt(moment: Moment, now: Date): Moment {
+  const lapsed = moment.state === "open" && new Date(moment.expiresAt) <= now;
+  return lapsed ? { ...moment, state: "expired", partnerPosted: false } : moment;
+}
+
+export function promptOf({ prompt }: Moment): string {
+  return prompt ?? "A photo moment";
+}
+
+export function explain({ state, mine, partnerPosted }: Moment, partnerName: string): string {
+  if (state === "revealed") return "Side by side, in your keepsake.";
+  if (state === "expired") {
+    return mine
+      ? "This moment has closed, so your photo stays private to you."
+      : "This moment has closed.";
+  }
+  if (mine) return `Only you can see yours until ${partnerName} adds one too.`;
+  return partnerPosted
+    ? "Add yours, and you’ll both see them side by side."
+    : "One photo each. They stay hidden until both are in.";
+}
+
+export const deletionWarnings: Record<Moment["state"], string> = {
+  open: "It will be removed, and this moment will end for both of you.",
+  revealed: "It will be removed for both of you, and from your keepsake. The other photo stays.",
+  expired: "Only you can see it, and it will be gone for good.",
+};

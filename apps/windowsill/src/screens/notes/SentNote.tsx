@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useNow } from "../../hooks/useNow";
+import { useWorld } from "../../hooks/useWorld";
+import { formatInstant } from "../../lib/when";
+import { Envelope } from "../../ui/drawings/Envelope";
+import { SentGift } from "../gifts/SentGift";
+import { useSentGift } from "../gifts/useSentGift";
+import type { QueuedNote } from "./NoteForm";
+
+type Props = { note: QueuedNote; onWriteAnother: () => void };
+
+export function SentNote({ note, onWriteAnother }: Props): ReactElement {
+  const { partnerName } = useWorld();
+  const { entry, reply } = useSentGift("note", note.key);
+  const message = `They can see that it’s there. It stays sealed until ${formatInstant(note.openAt, useNow())}.`;
+  return (
+    <SentGift
+      pageTitle="New note"
+      entry={entry}
+      confirmation={reply && { title: `Sealed for ${partnerName}`, message }}
+      another={{ label: "Write another", onPress: onWriteAnother }}
+    >
+      <Envelope width={260} />
+    </SentGift>
+  );
+}
