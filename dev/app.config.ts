@@ -3,5 +3,7 @@ import type { ConfigContext, ExpoConfig } from "expo/config";
 import appConfig from "../apps/windowsill/app.config";
 
 export default function devConfig(context: ConfigContext): ExpoConfig {
-  return { ...appConfig(context), slug: "windowsill-dev" };
+  const app = appConfig(context);
+  // Crash reports strip each error's message, which a developer needs to read.
+  return { ...app, slug: "windowsill-dev", extra: { ...app.extra, crashReports: false } };
 }

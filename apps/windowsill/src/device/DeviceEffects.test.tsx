@@ -1,7 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { alertFrom } from "@windowsill/shared/alerts";
-import { Text } from "react-native";
+import { AppState, Text } from "react-native";
 import { apiUrl, refusal, requests, serve, sockets } from "../../../../test/phone/cannedServer";
 import { id, sampleHome, sampleMe, sampleNotice } from "../../../../test/support/sampleReplies";
 import { tokenVault } from "../adapters/tokenVault";
@@ -75,6 +75,7 @@ const sent = (wanted) => requests.filter(({ route }) => route === wanted);
 const anaWithBen = `${id(1)}/${id(2)}`;
 
 beforeEach(() => {
+  AppState.currentState = "active";
   const { now } = sampleHome();
   const note = {
     id: id(7),
@@ -117,6 +118,13 @@ test("a push refetches Home, and the badge follows", async () => {
   await settle(() => push.deliver(alertFrom("Ben", "nudge", id(5))));
   expect(notifier.setBadge).toHaveBeenLastCalledWith(1);
   expect(notifier.show).not.toHaveBeenCalled();
+});
+
+test("what arrives while the app is hidden is announced, not taken as seen", async () => {
+  AppState.currentState = "background";
+  serve({ "GET /home": sampleHome({ notices: [sampleNotice("nudge", 5)] }) });
+  const { notifier } = await launch();
+  expect(notifier.show.mock.calls).toMatchObject([[{ body: "Ben is thinking of you." }]]);
 });
 
 test("a sealed note is scheduled", async () => {

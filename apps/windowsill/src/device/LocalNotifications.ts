@@ -1,7 +1,7 @@
-import { focusManager } from "@tanstack/react-query";
 import type { Home } from "@windowsill/shared/home";
 import { notesApi } from "@windowsill/shared/notes";
 import { useEffect } from "react";
+import { AppState } from "react-native";
 import { useAccount } from "../hooks/useAccount";
 import { useMe, useRead } from "../hooks/useRead";
 import { useUnsent } from "../hooks/useUnsent";
@@ -25,7 +25,9 @@ export function LocalNotifications({ notifier, home }: Props): null {
 
   useEffect(() => {
     const alerts = unseenAlerts(home, me.mutedTopics);
-    void quietly(focusManager.isFocused() ? markAnnounced(alerts) : announce(notifier, alerts));
+    // iOS mounts the whole app for a background task too, with nobody there to see it.
+    const hidden = AppState.currentState === "background";
+    void quietly(hidden ? announce(notifier, alerts) : markAnnounced(alerts));
     void quietly(notifier.setBadge(badgeCount(home)));
   }, [notifier, home, me.mutedTopics, quietly]);
 
