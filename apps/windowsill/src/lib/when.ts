@@ -1,3 +1,4 @@
+import { addMinutes } from "date-fns/addMinutes";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -6,11 +7,15 @@ type Instant = string | number | Date;
 
 const dayPatterns = {
   weekday: "EEEE d MMMM",
+  weekdayFull: "EEEE d MMMM yyyy",
   heading: "EEEE, d MMMM",
   full: "d MMMM yyyy",
   dayMonth: "d MMMM",
   short: "d MMM",
   month: "MMMM",
+  monthYear: "MMMM yyyy",
+  shortMonth: "MMM",
+  dayOfMonth: "d",
 } as const;
 
 type DayStyle = keyof typeof dayPatterns;
@@ -18,6 +23,10 @@ type DayStyle = keyof typeof dayPatterns;
 /** `parseISO` reads a YYYY-MM-DD as local midnight, so it never shifts as `new Date` would. */
 export function formatDay(day: string, style: DayStyle = "weekday"): string {
   return format(parseISO(day), dayPatterns[style]);
+}
+
+export function daysBetween(from: string, to: string): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
 /** The YYYY-MM-DD on which an instant falls for the viewer. */
@@ -38,6 +47,14 @@ function clockIn(timeZone: string, instant: Instant): { hour: number; minute: nu
 
 export function hourIn(timeZone: string, instant: Instant): number {
   return clockIn(timeZone, instant).hour;
+}
+
+/** When the next day starts in a zone, allowing for its clocks changing before then. */
+export function nextMidnightIn(timeZone: string, now: Date): Date {
+  const { hour, minute } = clockIn(timeZone, now);
+  const unshifted = addMinutes(now, (24 - hour) * 60 - minute);
+  const shifts = [-60, -30, 0, 30, 60].map((shift) => addMinutes(unshifted, shift));
+  return shifts.find((instant) => hourIn(timeZone, instant) === 0) ?? unshifted;
 }
 
 /** "6:40 am", for the viewer or for someone in another zone. */

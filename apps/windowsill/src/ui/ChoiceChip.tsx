@@ -1,20 +1,30 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { radius, space, useTheme } from "./theme";
 
-type Props = { label: string; selected: boolean; onPress: () => void };
+type Props = {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function ChoiceChip({ label, selected, onPress }: Props): ReactElement {
+export function ChoiceChip({ label, selected, onPress, style }: Props): ReactElement {
   const { colors } = useTheme();
   const look = selected
     ? { backgroundColor: colors.waxTint, borderColor: colors.wax }
     : { backgroundColor: colors.card, borderColor: colors.line };
   return (
-    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={[styles.chip, look]}>
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.chip, look, style]}
+    >
       {selected && <Icon icon={Check} size={16} tone="wax" />}
       <Text variant="label" tone={selected ? "wax" : "ink"} style={styles.label}>
         {label}

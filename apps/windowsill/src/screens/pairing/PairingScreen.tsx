@@ -6,8 +6,18 @@ import { Greeting } from "../arrival/Greeting";
 import { InviteScreen } from "./InviteScreen";
 import { UnpairedScreen } from "./UnpairedScreen";
 
+const welcome = {
+  title: "A place for just the two of you",
+  message: "One of you starts it, and the other joins with a code. Nobody else can see in.",
+};
+
+const afterAnEnding = {
+  title: "Your world has closed",
+  message: "Its keepsake is still yours to read. You can begin another whenever you like.",
+};
+
 export function PairingScreen(): ReactElement {
-  const { invite } = useMe();
+  const { invite, pastWorlds } = useMe();
   if (invite) return <InviteScreen invite={invite} />;
 
   const choices = (
@@ -22,11 +32,7 @@ export function PairingScreen(): ReactElement {
   );
   return (
     <UnpairedScreen title="Pairing" footer={choices}>
-      <Greeting
-        stage="sprout"
-        title="A place for just the two of you"
-        message="One of you starts it, and the other joins with a code. Nobody else can see in."
-      />
+      <Greeting stage="sprout" {...(pastWorlds.length > 0 ? afterAnEnding : welcome)} />
     </UnpairedScreen>
   );
 }

@@ -1,15 +1,12 @@
 import { signInApi } from "@windowsill/shared/signIn";
-import Eye from "lucide-react-native/icons/eye";
-import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { useForm } from "../../hooks/useForm";
 import { Button } from "../../ui/Button";
-import { IconButton } from "../../ui/IconButton";
 import { Notice } from "../../ui/Notice";
-import { TextField } from "../../ui/TextField";
 import { StepScreen } from "../arrival/StepScreen";
 import { EmailField } from "./EmailField";
+import { PasswordField } from "./PasswordField";
 import { useSendCode, useSignIn } from "./useSignIn";
 
 type Props = {
@@ -21,7 +18,6 @@ type Props = {
 
 export function PasswordStep({ email, onEmail, onCodeSent, onBack }: Props): ReactElement {
   const [password, setPassword] = useState("");
-  const [shown, setShown] = useState(false);
   const passwordInput = useRef<TextInput>(null);
   const sendCode = useSendCode();
   const signIn = useSignIn<{ email: string; password: string }>((guest, body) =>
@@ -48,7 +44,7 @@ export function PasswordStep({ email, onEmail, onCodeSent, onBack }: Props): Rea
         autoFocus={!email}
         error={form.errors.email ?? recovery.errors.email}
       />
-      <TextField
+      <PasswordField
         ref={passwordInput}
         label="Password"
         value={password}
@@ -57,19 +53,9 @@ export function PasswordStep({ email, onEmail, onCodeSent, onBack }: Props): Rea
           signIn.reset();
         }}
         onSubmitEditing={submit}
-        secureTextEntry={!shown}
         autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="go"
         error={form.errors.password ?? signIn.error}
-        trailing={
-          <IconButton
-            icon={shown ? EyeOff : Eye}
-            label={shown ? "Hide what I typed" : "Show what I typed"}
-            onPress={() => setShown(!shown)}
-          />
-        }
       />
       {sendCode.error ? <Notice kind="error" message={sendCode.error} /> : null}
       <Button

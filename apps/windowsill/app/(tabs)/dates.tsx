@@ -1,0 +1,1 @@
+export { DatesScreen as default } from "../../src/screens/dates/DatesScreen";

@@ -1,0 +1,1 @@
+export { OldWorldScreen as default } from "../../src/screens/keepsake/OldWorldScreen";

@@ -1,0 +1,33 @@
+import { daySchema } from "@windowsill/shared/fields";
+import { useLocalSearchParams } from "expo-router";
+import BookHeart from "lucide-react-native/icons/book-heart";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+import { useWorld } from "../../hooks/useWorld";
+import { EmptyState } from "../../ui/EmptyState";
+import { Screen } from "../../ui/Screen";
+import { TopBar } from "../../ui/TopBar";
+import { spanTitle } from "./periodWords";
+import { Timeline } from "./Timeline";
+import { useToday } from "./useToday";
+
+const spanSchema = z.object({ from: daySchema, to: daySchema });
+
+/** The memories of one week or month. */
+export function MemoriesScreen(): ReactElement {
+  const span = spanSchema.safeParse(useLocalSearchParams()).data;
+  const world = useWorld();
+  const today = useToday();
+  const header = <TopBar exit="back" title={span ? spanTitle(span, today) : "Memories"} />;
+  const empty = (
+    <EmptyState icon={BookHeart} title="A blank page" message="Go back to choose other days." />
+  );
+  return (
+    <Screen title="Memories" header={header} scroll={false} style={styles.body}>
+      <Timeline world={world} span={span} empty={empty} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { padding: 0, paddingTop: 0 } });
