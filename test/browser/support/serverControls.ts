@@ -5,9 +5,10 @@ import axios from "axios";
 function clientFor(baseURL, token) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const client = axios.create({ baseURL, headers, adapter: "fetch" });
-  client.interceptors.response.use(null, ({ config, response, message }) => {
-    const outcome = response ? `${response.status} ${JSON.stringify(response.data)}` : message;
-    throw new Error(`${config.method.toUpperCase()} ${config.url} gave ${outcome}`);
+  client.interceptors.response.use(null, (error) => {
+    if (!error.response) throw error;
+    const { config, status, data } = error.response;
+    throw new Error(`${config.method} ${config.url} gave ${status} ${JSON.stringify(data)}`);
   });
   return client;
 }
@@ -25,14 +26,22 @@ export function serverControls(url) {
 
   const mail = async (to) => (await api.get("/dev/mail", { params: { to } })).data.messages;
 
+  function asPerson(login) {
+    const { get, post, put, patch, delete: remove } = clientFor(url, login.token);
+    const home = async () => (await get("/home")).data;
+    function upload(route, bytes) {
+      const form = new FormData();
+      form.append("image", new Blob([bytes]));
+      return post(route, form);
+    }
+    return { ...login, get, post, put, patch, delete: remove, upload, home };
+  }
+
   /** Someone signed in who has no phone: `get`, `post` and so on, `id`, `email` and `token`. */
   async function person(email = newEmail()) {
     const { token } = (await api.post("/dev/login", { email })).data;
-    const { get, post, put, patch, delete: remove, postForm } = clientFor(url, token);
-    const { id } = (await get("/me")).data;
-    const home = async () => (await get("/home")).data;
-    const upload = (route, bytes) => postForm(route, { image: new Blob([bytes]) });
-    return { id, email, token, get, post, put, patch, delete: remove, upload, home };
+    const { id } = (await clientFor(url, token).get("/me")).data;
+    return asPerson({ id, email, token });
   }
 
   /** Two paired people. They are `noor` and `sam`, whatever names they are given. */
@@ -43,5 +52,12 @@ export function serverControls(url) {
     return { noor, sam, id: data.id, code: data.inviteCode };
   }
 
-  return { url, now, setClock, advance, mail, person, pair };
+  /** The same, with a history. It takes `days` (a year if left out), `names` and `timezone`. */
+  async function sample(story = {}) {
+    const { data } = await api.post("/dev/sample", story);
+    const [noor, sam] = data.people.map(asPerson);
+    return { noor, sam, id: data.id };
+  }
+
+  return { url, now, setClock, advance, mail, person, pair, sample };
 }
