@@ -17,6 +17,12 @@ export class SetupProblem extends Error {
   override stack = this.message;
 }
 
+export function exitOnSetupProblem(error: unknown): never {
+  if (!(error instanceof SetupProblem)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
+
 function explain(error: NodeJS.ErrnoException): never {
   const { host, username } = new URL(databaseUrl);
   const example = "DATABASE_URL=postgres://user:password@host:5432/windowsill";

@@ -19,8 +19,8 @@ export function startExpo(project: Project, args: string[], env = {}): ChildProc
 }
 
 /** Runs `expo export` quietly. If it fails, the error holds all that it printed. */
-export async function exportApp(project: Project, args: string[]): Promise<void> {
-  const expo = startExpo(project, ["export", ...args]);
+export async function exportApp(project: Project, args: string[], env = {}): Promise<void> {
+  const expo = startExpo(project, ["export", ...args], env);
   let output = "";
   for (const stream of [expo.stdout, expo.stderr]) stream?.on("data", (text) => (output += text));
   const [code] = await once(expo, "close");

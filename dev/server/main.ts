@@ -1,21 +1,19 @@
 import { fileURLToPath } from "node:url";
-import { createDatabaseIfMissing, databaseUrl, SetupProblem } from "./database";
+import { createDatabaseIfMissing, databaseUrl, exitOnSetupProblem } from "./database";
 import { startDevServer } from "./devServer";
+import { createKeptClock } from "./keptClock";
 
-const { HOST: host = "127.0.0.1", PORT = "8787", MEDIA_DIR, ALLOWED_ORIGINS } = process.env;
+const { HOST, PORT, MEDIA_DIR, ALLOWED_ORIGINS, CLOCK_FILE } = process.env;
 
-try {
-  await createDatabaseIfMissing();
-  const { port } = await startDevServer({
-    host,
-    port: Number(PORT),
-    databaseUrl,
-    mediaDir: MEDIA_DIR ?? fileURLToPath(new URL("../../.data/media", import.meta.url)),
-    allowedOrigins: ALLOWED_ORIGINS?.split(",") ?? [],
-  });
-  console.log(`The API is at http://${host}:${port}`);
-} catch (error) {
-  if (!(error instanceof SetupProblem)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+const settings = {
+  host: HOST || "127.0.0.1",
+  port: Number(PORT || 8787),
+  databaseUrl,
+  mediaDir: MEDIA_DIR || fileURLToPath(new URL("../../.data/media", import.meta.url)),
+  allowedOrigins: ALLOWED_ORIGINS?.split(",") ?? [],
+};
+const clock = CLOCK_FILE ? createKeptClock(CLOCK_FILE) : undefined;
+
+await createDatabaseIfMissing().catch(exitOnSetupProblem);
+const { port } = await startDevServer(settings, clock).catch(exitOnSetupProblem);
+console.log(`The API is at http://${settings.host}:${port}`);

@@ -4,22 +4,11 @@ import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
+import { announcement } from "../../../dev/server/announcement";
 import { createDatabase, dropDatabase, urlOfDatabase } from "../../../dev/server/database";
 
 const DEV_ENTRY = fileURLToPath(new URL("../../../dev/server/main.ts", import.meta.url));
-
-function announcedAddress(server) {
-  return new Promise((resolve, reject) => {
-    server.once("exit", () => reject(new Error("The dev server stopped before it was listening.")));
-    createInterface(server.stdout).on("line", (line) => {
-      const [, address] = line.match(/^The API is at (\S+)/) ?? [];
-      if (address) resolve(address);
-      else console.log(line);
-    });
-  });
-}
 
 /** The dev entry point on a free port, with a database, media folder and clock of its own. */
 export async function startApiServer(allowedOrigin) {
@@ -28,7 +17,6 @@ export async function startApiServer(allowedOrigin) {
   const mediaDir = await mkdtemp(path.join(tmpdir(), "windowsill-media-"));
   await createDatabase(name);
   const server = spawn(process.execPath, ["--import", "tsx", DEV_ENTRY], {
-    stdio: ["ignore", "pipe", "inherit"],
     env: {
       ...process.env,
       HOST: "127.0.0.1",
@@ -47,7 +35,7 @@ export async function startApiServer(allowedOrigin) {
   }
 
   try {
-    return { url: await announcedAddress(server), databaseUrl, stop };
+    return { url: await announcement(server, "The API is at"), databaseUrl, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -1,8 +1,8 @@
-import { openLine } from "./line";
+import { openRelay } from "../../../dev/server/relay";
 
 /** A browser context with its own storage and its own line to the API. */
 export async function createPhone({ browser, appUrl, apiUrl, token, contextOptions }) {
-  const line = await openLine(apiUrl);
+  const line = await openRelay(apiUrl);
   const localStorage = [{ name: "windowsill.dev.apiUrl", value: line.url }];
   if (token) localStorage.push({ name: "windowsill.token", value: token });
   const context = await browser.newContext({
