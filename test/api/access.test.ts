@@ -128,8 +128,8 @@ test("the table, the shared contract and the server list the same routes", () =>
 });
 
 describe.each(roles)("as %s", (role) => {
-  let world;
-  let caller;
+  let world = null;
+  let caller = null;
 
   test.each(rows)("$method $path $target", async (row) => {
     const { method, path, target, statuses } = row;
