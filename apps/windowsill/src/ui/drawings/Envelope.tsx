@@ -70,7 +70,7 @@ export function Envelope({
   const closedFlap = [{ scaleY: during(motion, [0.3, 0.48], [1, 0]) }];
   const liftedFlap = [{ scaleY: during(motion, [0.48, 0.66], [0, -1]) }];
   const rise = [
-    { translateY: during(motion, [0.6, 0.85, 1], [0, -height * 0.36, -height * 0.42]) },
+    { translateY: during(motion, [0.6, 0.85, 1], [0, -height * 0.31, -height * 0.36]) },
   ];
 
   return (
