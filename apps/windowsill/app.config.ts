@@ -6,6 +6,7 @@ import firebase from "./config/firebase";
 const bundleId = process.env.WINDOWSILL_BUNDLE_ID ?? "com.example.windowsill";
 const appGroup = `group.${bundleId}`;
 const paper = { light: "#FBF6EE", dark: "#1B1820" };
+const wax = "#B23F33";
 
 const androidWidget: Widget = {
   name: "Doodle",
@@ -78,7 +79,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: local("assets/adaptive-icon.png"),
         monochromeImage: local("assets/adaptive-icon-monochrome.png"),
-        backgroundColor: paper.light,
+        backgroundColor: wax,
       },
     },
     web: { output: "single", lang: "en-GB", favicon: local("assets/favicon.png") },
