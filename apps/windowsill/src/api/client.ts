@@ -1,4 +1,4 @@
-import type { Endpoint, Parsed, Sent } from "@windowsill/shared/endpoint";
+import { type Endpoint, type Parsed, pathTo, type Sent } from "@windowsill/shared/endpoint";
 import { refusalSchema, refusals } from "@windowsill/shared/refusals";
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { ImagePart } from "../ports/images";
@@ -82,7 +82,7 @@ export function createClient({ apiUrl, transport, token, onReply, onFailure }: O
   async function forward<E extends Endpoint>(endpoint: E, args: AnyArgs = {}): Promise<Reply<E>> {
     const data = await exchange({
       method: endpoint.method,
-      url: endpoint.path.replace(":id", encodeURIComponent(args.id ?? "")),
+      url: pathTo(endpoint, args.id ?? ""),
       params: args.query,
       headers: args.headers,
       data: args.image ? formWith(args.image) : args.body,

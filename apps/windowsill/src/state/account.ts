@@ -1,5 +1,6 @@
 import { type QueryClient, QueryObserver } from "@tanstack/react-query";
 import { accountApi, type Me } from "@windowsill/shared/account";
+import type { RefusalCode } from "@windowsill/shared/refusals";
 import { type Client, createClient, type Transport } from "../api/client";
 import { type CallFailure, isUnreachable } from "../api/failure";
 import { readOptions } from "../api/reads";
@@ -45,6 +46,12 @@ export interface Account extends Owner {
   close(): Promise<void>;
 }
 
+const WORLD_HAS_CHANGED: readonly string[] = [
+  "no_world",
+  "world_changed",
+  "already_paired",
+] satisfies RefusalCode[];
+
 type Listeners = { onMe: (me: Me) => void; onSignedOut: () => void };
 
 export async function openAccount(
@@ -84,9 +91,8 @@ export async function openAccount(
   }
 
   function onFailure(failure: CallFailure): void {
-    const worldEnded = failure.code === "no_world" || failure.code === "world_changed";
     if (failure.code === "signed_out") onSignedOut();
-    else if (worldEnded || isUnreachable(failure)) checkIn();
+    else if (WORLD_HAS_CHANGED.includes(failure.code) || isUnreachable(failure)) checkIn();
   }
 
   async function followDeviceZone(): Promise<void> {
