@@ -10,5 +10,7 @@ test.each([
   ["2028-03-01T16:30:00Z", "366 days 4 h"],
   ["2027-03-01T11:00:00Z", "1 s"],
 ])("until %s is %s", (until, words) => {
-  expect(formatCountdown(until, new Date("2027-03-01T12:00:00Z"))).toBe(words);
+  expect(formatCountdown(until, new Date("2027-03-01T12:00:00Z"))).toBe(
+    words.replace(/(\d) /g, "$1\u00a0"),
+  );
 });

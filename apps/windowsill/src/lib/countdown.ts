@@ -16,6 +16,6 @@ export function formatCountdown(until: string, now: Date): string {
   return parts
     .slice(largest, largest + 2)
     .filter(({ count }) => count > 0)
-    .map(({ count, unit }) => `${count} ${unit}`)
+    .map(({ count, unit }) => `${count}\u00a0${unit}`)
     .join(" ");
 }

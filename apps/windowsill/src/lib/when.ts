@@ -66,11 +66,20 @@ export function formatTime(instant: Instant, timeZone?: string): string {
 
 const nearDays: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
 
+function dayInWords(instant: Instant, now: Date): string {
+  const sameYear = new Date(instant).getFullYear() === now.getFullYear();
+  return (
+    nearDays[differenceInCalendarDays(instant, now)] ??
+    formatDay(localDayOf(instant), sameYear ? "dayMonth" : "full")
+  );
+}
+
+/** "Today" or "14 February", for the viewer. */
+export function formatNearDay(instant: Instant, now: Date): string {
+  return dayInWords(instant, now).replace(/^./, (first) => first.toUpperCase());
+}
+
 /** "today at 6:40 am" or "14 February at 8:00 pm", for the viewer. */
 export function formatInstant(instant: Instant, now: Date): string {
-  const sameYear = new Date(instant).getFullYear() === now.getFullYear();
-  const day =
-    nearDays[differenceInCalendarDays(instant, now)] ??
-    formatDay(localDayOf(instant), sameYear ? "dayMonth" : "full");
-  return `${day} at ${formatTime(instant)}`;
+  return `${dayInWords(instant, now)} at ${formatTime(instant)}`;
 }

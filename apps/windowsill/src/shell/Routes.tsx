@@ -15,6 +15,7 @@ const whileSignedIn = [
   "rituals",
   "doodles",
   "notes/index",
+  "notes/[id]",
   "moments/index",
   "moments/[id]",
   "memories",

@@ -2,7 +2,7 @@ import type { Doodle } from "@windowsill/shared/doodles";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatNearDay } from "../../lib/nearDay";
+import { formatNearDay } from "../../lib/when";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { layout, radius, space } from "../../ui/theme";

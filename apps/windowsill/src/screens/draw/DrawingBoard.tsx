@@ -57,13 +57,13 @@ export function DrawingBoard({ onQueued }: { onQueued: (key: string) => void }):
           variant="quiet"
           icon={Images}
           label="Doodles"
-          onPress={() => router.push("/doodles")}
+          onPress={() => router.navigate("/doodles")}
         />
         <Button
           variant="quiet"
           icon={Smartphone}
           label="Widget setup"
-          onPress={() => router.push("/widget")}
+          onPress={() => router.navigate("/widget")}
         />
       </View>
     </>

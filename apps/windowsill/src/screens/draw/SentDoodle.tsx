@@ -6,11 +6,13 @@ import { radius, space, useTheme } from "../../ui/theme";
 import { DoodleTile } from "../doodles/DoodleTile";
 import { SentGift } from "../gifts/SentGift";
 import { useSentGift } from "../gifts/useSentGift";
+import { useShortScreen } from "../gifts/useShortScreen";
 
 type Props = { sendKey: string; onDrawAnother: () => void };
 
 export function SentDoodle({ sendKey, onDrawAnother }: Props): ReactElement {
   const { shadow } = useTheme();
+  const size = useShortScreen() ? 150 : 230;
   const { partnerName } = useWorld();
   const { entry, reply } = useSentGift("doodle", sendKey);
   // The outbox's copy stays on screen until the server's has come.
@@ -32,7 +34,7 @@ export function SentDoodle({ sendKey, onDrawAnother }: Props): ReactElement {
       <DoodleTile
         source={source}
         label="Your doodle"
-        size={220}
+        size={size}
         style={[styles.tile, { boxShadow: shadow }]}
       />
     </SentGift>

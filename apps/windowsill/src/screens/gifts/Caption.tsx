@@ -2,20 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../ui/Text";
 import { space } from "../../ui/theme";
+import { FittedTitle } from "./FittedTitle";
 
 export type Words = { title: string; message: string };
 
 /** What stands under a gift's picture. A screen reader hears it change. */
-export function Caption({
-  title,
-  message,
-  heading = 2,
-}: Words & { heading?: 1 | 2 }): ReactElement {
+export function Caption({ title, message, heading }: Words & { heading?: 1 | 2 }): ReactElement {
   return (
     <View aria-live="polite" style={styles.words}>
-      <Text variant="title" heading={heading} centred>
-        {title}
-      </Text>
+      <FittedTitle heading={heading}>{title}</FittedTitle>
       <Text tone="softInk" centred>
         {message}
       </Text>
@@ -24,5 +19,5 @@ export function Caption({
 }
 
 const styles = StyleSheet.create({
-  words: { gap: space.sm, width: "100%", maxWidth: 320, alignSelf: "center" },
+  words: { gap: space.sm, width: "100%", maxWidth: 280, alignSelf: "center" },
 });

@@ -20,7 +20,7 @@ type Props<Page, Item> = Pick<
   invitation: string;
   action: Action | undefined;
   /** Dialogs. */
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** One kind of gift, under those still in the outbox. A closed world offers nothing new. */

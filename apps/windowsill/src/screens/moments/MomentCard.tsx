@@ -24,4 +24,4 @@ export function MomentCard({ moment, partnerName, now, onPress }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create({ words: { gap: space.xs } });
+const styles = StyleSheet.create({ words: { gap: space.sm } });

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Entry } from "../../sync/sends";
 import { Appear } from "../../ui/Appear";
-import { Overlay } from "../../ui/Overlay";
 import { Text } from "../../ui/Text";
 import { space } from "../../ui/theme";
+import { FittedTitle } from "../gifts/FittedTitle";
 import { MomentPhotos } from "./MomentPhotos";
 import { MomentTime } from "./MomentTime";
 import { explain, promptOf } from "./momentView";
-import { Photo } from "./Photo";
 import type { ShownPhoto } from "./PostedPhoto";
+import { WholePhoto } from "./WholePhoto";
 
 type Props = { moment: Moment; partnerName: string; now: Date; queued: Entry<"photo"> | undefined };
 
@@ -25,9 +25,7 @@ export function MomentDetail({ moment, partnerName, now, queued }: Props): React
         <View style={styles.time}>
           <MomentTime moment={moment} now={now} />
         </View>
-        <Text variant="title" heading={2} userText centred>
-          {promptOf(moment)}
-        </Text>
+        <FittedTitle>{promptOf(moment)}</FittedTitle>
       </View>
       <Appear key={moment.state}>
         <MomentPhotos
@@ -35,22 +33,13 @@ export function MomentDetail({ moment, partnerName, now, queued }: Props): React
           partnerName={partnerName}
           queued={queued?.image}
           onOpen={setWhole}
+          loose
         />
       </Appear>
-      <Text tone="softInk" aria-live="polite" centred>
-        {explain(moment, partnerName)}
+      <Text tone="softInk" aria-live="polite" centred style={styles.below}>
+        {explain(moment, partnerName, queued !== undefined)}
       </Text>
-      {whole && stillThere && (
-        <Overlay
-          title="Photo moment"
-          heading={whole.label}
-          onClose={() => setWhole(undefined)}
-          scroll={false}
-          style={styles.whole}
-        >
-          <Photo source={whole.imageUrl} label={whole.label} whole />
-        </Overlay>
-      )}
+      {whole && stillThere && <WholePhoto {...whole} onClose={() => setWhole(undefined)} />}
     </>
   );
 }
@@ -58,5 +47,5 @@ export function MomentDetail({ moment, partnerName, now, queued }: Props): React
 const styles = StyleSheet.create({
   words: { gap: space.sm, paddingBottom: space.sm },
   time: { alignSelf: "center" },
-  whole: { padding: 0 },
+  below: { alignSelf: "center", maxWidth: 260, paddingTop: space.sm },
 });

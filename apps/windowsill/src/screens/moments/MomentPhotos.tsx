@@ -16,19 +16,20 @@ type Props = {
   partnerName: string;
   /** Your photo, while it is still in the outbox. */
   queued?: ImageSource;
+  loose?: boolean;
   onOpen?: (photo: ShownPhoto) => void;
 };
 
-export function MomentPhotos({ moment, partnerName, queued, onOpen }: Props): ReactNode {
+export function MomentPhotos({ moment, partnerName, queued, loose, onOpen }: Props): ReactNode {
   const { state, mine, theirs, partnerPosted } = moment;
-  if (state === "revealed") return <PhotoPair {...{ mine, theirs, partnerName, onOpen }} />;
+  if (state === "revealed") return <PhotoPair {...{ mine, theirs, partnerName, loose, onOpen }} />;
 
   const posted = mine && <PostedPhoto {...mine} label="Your photo" onOpen={onOpen} />;
   if (state === "expired") {
     return (
       posted && (
         <SideBySide>
-          <PhotoFrame name="Only you" tone="wax" alone>
+          <PhotoFrame name="Only you" tone="wax" alone loose={loose}>
             {posted}
           </PhotoFrame>
         </SideBySide>
@@ -45,10 +46,10 @@ export function MomentPhotos({ moment, partnerName, queued, onOpen }: Props): Re
   );
   return (
     <SideBySide>
-      <PhotoFrame name="You" tone="wax">
+      <PhotoFrame name="You" tone="wax" loose={loose}>
         {posted ?? unposted}
       </PhotoFrame>
-      <PhotoFrame name={partnerName} tone="dusk">
+      <PhotoFrame name={partnerName} tone="dusk" loose={loose}>
         <NoPhoto message={partnerPosted ? "Sealed and waiting" : "Waiting"}>
           {partnerPosted ? <Seal size={60} /> : <Icon icon={Hourglass} size={30} tone="dusk" />}
         </NoPhoto>

@@ -3,13 +3,13 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { formatCountdown } from "../../lib/countdown";
-import { formatNearDay } from "../../lib/nearDay";
+import { formatNearDay } from "../../lib/when";
 import { Chip } from "../../ui/Chip";
 import { Text } from "../../ui/Text";
 
 function TimeLeft({ until }: { until: string }): ReactElement {
   return (
-    <Chip tone="leaf" icon={Clock} label={`Open for ${formatCountdown(until, useNow(1000))}`} />
+    <Chip tone="leaf" icon={Clock} label={`Closes in ${formatCountdown(until, useNow(1000))}`} />
   );
 }
 

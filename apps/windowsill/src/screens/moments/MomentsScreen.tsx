@@ -25,7 +25,7 @@ export function MomentsScreen(): ReactElement {
   useDismissNotice("moment", moments);
 
   function show(id: string): void {
-    router.push({ pathname: "/moments/[id]", params: { id, coupleId } });
+    router.navigate({ pathname: "/moments/[id]", params: { id, coupleId } });
   }
 
   function nextStep(): Action | undefined {

@@ -3,13 +3,21 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../../ui/Text";
 import { radius, space, type Tone, useTheme } from "../../ui/theme";
 
-type Props = { name: string; tone: Tone; alone?: boolean; children: ReactNode };
+type Props = {
+  name: string;
+  tone: Tone;
+  alone?: boolean;
+  /** Lies at an angle, as if put down on a table. */
+  loose?: boolean;
+  children: ReactNode;
+};
 
 /** One person's half of a moment, like an instant print with their name below. */
-export function PhotoFrame({ name, tone, alone, children }: Props): ReactElement {
-  const { colors } = useTheme();
+export function PhotoFrame({ name, tone, alone, loose, children }: Props): ReactElement {
+  const { colors, shadow } = useTheme();
+  const lying = { boxShadow: shadow, transform: [{ rotate: tone === "wax" ? "-2deg" : "2deg" }] };
   return (
-    <View style={[styles.print, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View style={[styles.print, { backgroundColor: colors[`${tone}Tint`] }, loose && lying]}>
       <View style={{ aspectRatio: alone ? 4 / 3 : 3 / 4 }}>{children}</View>
       <Text variant="eyebrow" tone={tone} numberOfLines={1} style={styles.name}>
         {name}

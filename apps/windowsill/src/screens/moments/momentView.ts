@@ -10,16 +10,20 @@ export function promptOf({ prompt }: Moment): string {
   return prompt ?? "A photo moment";
 }
 
-export function explain({ state, mine, partnerPosted }: Moment, partnerName: string): string {
-  if (state === "revealed") return "Side by side, in your keepsake.";
+export function explain(
+  { state, mine, partnerPosted }: Moment,
+  partnerName: string,
+  queued: boolean,
+): string {
+  if (state === "revealed") return "Kept in your keepsake. Tap a photo to see all of it.";
   if (state === "expired") {
     return mine
       ? "This moment has closed, so your photo stays private to you."
       : "This moment has closed.";
   }
-  if (mine) return `Only you can see yours until ${partnerName} adds one too.`;
-  return partnerPosted
-    ? "Add yours, and you’ll both see them side by side."
+  if (partnerPosted) return "Once yours is in, you’ll both see them side by side.";
+  return mine || queued
+    ? `Only you can see yours until ${partnerName} adds one too.`
     : "One photo each. They stay hidden until both are in.";
 }
 

@@ -2,7 +2,7 @@ import type { Note } from "@windowsill/shared/notes";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { World } from "../../hooks/useWorld";
-import { formatNearDay } from "../../lib/nearDay";
+import { formatNearDay } from "../../lib/when";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 import { space } from "../../ui/theme";

@@ -1,25 +1,30 @@
 import type { Note } from "@windowsill/shared/notes";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
+import { useWorld } from "../../hooks/useWorld";
 import { Button } from "../../ui/Button";
-import { Overlay } from "../../ui/Overlay";
+import { goBack } from "../../ui/goBack";
+import { Screen } from "../../ui/Screen";
+import { TopBar } from "../../ui/TopBar";
 import { DeleteDialog } from "../gifts/DeleteDialog";
 import { addressOf } from "./addressOf";
 import { Letter } from "./Letter";
 import { Unsealing } from "./Unsealing";
 
-type Props = { note: Note; partnerName: string; onClose: () => void };
+/** Without `listed`, as after a link to an old note, the server is asked for it. */
+type Props = { id: string; listed: Note | undefined };
 
-export function NoteReader({ note: tapped, partnerName, onClose }: Props): ReactElement {
-  const [note, setNote] = useState(tapped);
+export function NoteReader({ id, listed }: Props): ReactElement {
+  const { partnerName } = useWorld();
+  // The list has the words before the envelope has finished opening, so it isn't followed.
+  const [note, setNote] = useState(listed);
   const [deleting, setDeleting] = useState(false);
   return (
-    <Overlay
-      title="Notes"
-      heading={addressOf(note, partnerName).line}
-      onClose={onClose}
+    <Screen
+      title="Note"
+      header={<TopBar title={note ? addressOf(note, partnerName).line : "Note"} exit="back" />}
       footer={
-        note.fromMe && (
+        note?.fromMe && (
           <Button
             variant="quiet"
             icon={Trash}
@@ -30,16 +35,16 @@ export function NoteReader({ note: tapped, partnerName, onClose }: Props): React
       }
       centred
     >
-      {note.body === null ? <Unsealing id={note.id} onOpened={setNote} /> : <Letter note={note} />}
+      {note?.body ? <Letter note={note} /> : <Unsealing id={id} onOpened={setNote} />}
       {deleting && (
         <DeleteDialog
           thing="note"
-          id={note.id}
+          id={id}
           message="It will be removed for both of you, and from your keepsake."
           onClose={() => setDeleting(false)}
-          onDeleted={onClose}
+          onDeleted={goBack}
         />
       )}
-    </Overlay>
+    </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import { type Note, notesApi } from "@windowsill/shared/notes";
+import { notesApi } from "@windowsill/shared/notes";
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useNow } from "../../hooks/useNow";
 import { usePages } from "../../hooks/useRead";
 import { useUnsent } from "../../hooks/useUnsent";
@@ -17,27 +17,22 @@ export function NotesScreen(): ReactElement {
   const list = usePages(notesApi.list, { query: { coupleId: world.coupleId } });
   const notes = list.data?.flatMap((page) => page.notes) ?? [];
   const unsent = useUnsent("note");
-  const [reading, setReading] = useState<Note>();
   useDismissNotice("note", notes);
+
+  function read(id: string): void {
+    router.navigate({ pathname: "/notes/[id]", params: { id, coupleId: world.coupleId } });
+  }
 
   return (
     <GiftList
       title="Notes"
       query={list}
       items={notes}
-      renderItem={(note) => <NoteCard {...{ note, world, now }} onPress={() => setReading(note)} />}
+      renderItem={(note) => <NoteCard {...{ note, world, now }} onPress={() => read(note.id)} />}
       unsent={unsent}
       picture={{ drawing: <Envelope width={200} /> }}
       invitation={`Write ${world.partnerName} a few words, and seal them until tonight, next week or next year.`}
-      action={{ label: "Write a note", onPress: () => router.push("/notes/new") }}
-    >
-      {reading && (
-        <NoteReader
-          note={reading}
-          partnerName={world.partnerName}
-          onClose={() => setReading(undefined)}
-        />
-      )}
-    </GiftList>
+      action={{ label: "Write a note", onPress: () => router.navigate("/notes/new") }}
+    />
   );
 }

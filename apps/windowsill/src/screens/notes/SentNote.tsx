@@ -5,11 +5,13 @@ import { formatInstant } from "../../lib/when";
 import { Envelope } from "../../ui/drawings/Envelope";
 import { SentGift } from "../gifts/SentGift";
 import { useSentGift } from "../gifts/useSentGift";
+import { useShortScreen } from "../gifts/useShortScreen";
 import type { QueuedNote } from "./NoteForm";
 
 type Props = { note: QueuedNote; onWriteAnother: () => void };
 
 export function SentNote({ note, onWriteAnother }: Props): ReactElement {
+  const width = useShortScreen() ? 200 : 280;
   const { partnerName } = useWorld();
   const { entry, reply } = useSentGift("note", note.key);
   const message = `They can see that it’s there. It stays sealed until ${formatInstant(note.openAt, useNow())}.`;
@@ -20,7 +22,7 @@ export function SentNote({ note, onWriteAnother }: Props): ReactElement {
       confirmation={reply && { title: `Sealed for ${partnerName}`, message }}
       another={{ label: "Write another", onPress: onWriteAnother }}
     >
-      <Envelope width={260} />
+      <Envelope width={width} />
     </SentGift>
   );
 }

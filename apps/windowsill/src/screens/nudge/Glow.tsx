@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from "react";
-import { Animated, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 import { Heart } from "../../ui/drawings/Heart";
 import { during, ease, useMotionValue } from "../../ui/motion";
 import { Text } from "../../ui/Text";
 import { radius, useTheme } from "../../ui/theme";
 import { useReducedMotion } from "../../ui/useReducedMotion";
+import { useShortScreen } from "../gifts/useShortScreen";
 
 type Props = {
   emoji: string | null | undefined;
@@ -14,7 +15,7 @@ type Props = {
 
 export function Glow({ emoji, sentId }: Props): ReactElement {
   const { colors, shadow } = useTheme();
-  const size = Math.min(240, useWindowDimensions().height * 0.28);
+  const size = useShortScreen() ? 124 : 240;
   const beat = useMotionValue(0);
   const swell = useReducedMotion() ? 1 : 1.12;
 

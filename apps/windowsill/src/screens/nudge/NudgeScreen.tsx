@@ -9,12 +9,14 @@ import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
 import { layout, space } from "../../ui/theme";
 import { Caption } from "../gifts/Caption";
+import { useShortScreen } from "../gifts/useShortScreen";
 import { EmojiChoice } from "./EmojiChoice";
 import { Glow } from "./Glow";
 import { useNudge } from "./useNudge";
 
 export function NudgeScreen(): ReactElement {
   const { partnerName } = useWorld();
+  const short = useShortScreen();
   const nudge = useNudge(partnerName);
   const [emoji, setEmoji] = useState("");
   const values = { emoji: emoji.trim() || null };
@@ -37,7 +39,7 @@ export function NudgeScreen(): ReactElement {
       header={<TopBar title="Nudge" />}
       footer={footer}
       centred
-      style={styles.page}
+      style={[styles.page, !short && styles.airy]}
     >
       <Glow emoji={nudgesApi.send.body.safeParse(values).data?.emoji} sentId={nudge.sentId} />
       <Caption
@@ -50,7 +52,8 @@ export function NudgeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: space.xl, paddingBottom: 0 },
+  page: { paddingBottom: 0 },
+  airy: { gap: space.xxl },
   // Room is kept for it, so that the page doesn't jump with each nudge.
   outcome: { minHeight: layout.target },
 });

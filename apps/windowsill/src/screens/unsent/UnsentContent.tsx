@@ -32,7 +32,8 @@ function AnswerWords({ entry: { id = "", body } }: { entry: Entry<"answer"> }): 
 
 export function UnsentContent({ entry }: { entry: Entry }): ReactNode {
   const [shown, setShown] = useState(!SEALED.includes(entry.kind));
-  if (!shown) {
+  const nothingToSpoil = entry.refusal?.code === "moment_expired";
+  if (!shown && !nothingToSpoil) {
     return <Button variant="secondary" icon={Eye} label="Show me" onPress={() => setShown(true)} />;
   }
   switch (entry.kind) {

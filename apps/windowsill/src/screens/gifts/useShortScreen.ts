@@ -1,0 +1,7 @@
+import { useWindowDimensions } from "react-native";
+
+const ROOMY_HEIGHT = 700;
+
+export function useShortScreen(): boolean {
+  return useWindowDimensions().height < ROOMY_HEIGHT;
+}
