@@ -1,4 +1,4 @@
-export type ImageType = "image/png" | "image/jpeg";
+type ImageType = "image/png" | "image/jpeg";
 
 export type LocalImage = { uri: string; type: ImageType };
 

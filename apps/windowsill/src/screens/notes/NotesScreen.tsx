@@ -9,7 +9,6 @@ import { Envelope } from "../../ui/drawings/Envelope";
 import { GiftList } from "../gifts/GiftList";
 import { useDismissNotice } from "../gifts/useDismissNotice";
 import { NoteCard } from "./NoteCard";
-import { NoteReader } from "./NoteReader";
 
 export function NotesScreen(): ReactElement {
   const world = useWorld();
