@@ -12,6 +12,7 @@ const dayPatterns = {
   full: "d MMMM yyyy",
   dayMonth: "d MMMM",
   short: "d MMM",
+  shortFull: "d MMM yyyy",
   month: "MMMM",
   monthYear: "MMMM yyyy",
   shortMonth: "MMM",

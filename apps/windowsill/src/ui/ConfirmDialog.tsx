@@ -12,6 +12,7 @@ type Props = {
   cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
+  disabled?: boolean;
   error?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
@@ -26,6 +27,7 @@ export function ConfirmDialog({
   cancelLabel = "Cancel",
   destructive,
   busy,
+  disabled,
   error,
   onConfirm,
   onCancel,
@@ -37,6 +39,7 @@ export function ConfirmDialog({
         label={confirmLabel}
         variant={destructive ? "destructive" : "primary"}
         busy={busy}
+        disabled={disabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="secondary" onPress={onCancel} />

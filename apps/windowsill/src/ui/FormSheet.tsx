@@ -3,6 +3,7 @@ import { type Action, Button } from "./Button";
 import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type Question = { title: string; message: string; confirm: Action; error?: string };
 
@@ -35,6 +36,7 @@ export function FormSheet({
   };
   const question = asking && { discard, removal }[asking];
   const resume = () => setAsking(undefined);
+  useAnnouncement(question?.title);
 
   if (question) {
     const answers = (
@@ -45,7 +47,9 @@ export function FormSheet({
     );
     return (
       <Sheet visible title={question.title} onClose={resume} footer={answers}>
-        <Text tone="softInk">{question.message}</Text>
+        <Text role="alert" tone="softInk">
+          {question.message}
+        </Text>
         {question.error ? <Notice kind="error" message={question.error} /> : null}
       </Sheet>
     );

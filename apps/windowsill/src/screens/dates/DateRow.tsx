@@ -16,18 +16,26 @@ type Props = {
   children?: ReactNode;
 };
 
-export function DateRow({ title, day, tone, detail, onPress, children }: Props): ReactElement {
+function CalendarPage({ day, tone }: Pick<Props, "day" | "tone">): ReactElement {
   const { colors } = useTheme();
-  const content = (
-    <>
-      <View style={[styles.window, { backgroundColor: colors[`${tone}Tint`] }]}>
-        <Text variant="headline" tone={tone}>
-          {formatDay(day, "dayOfMonth")}
-        </Text>
-        <Text variant="eyebrow" tone={tone}>
+  return (
+    <View style={[styles.page, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View style={[styles.month, { backgroundColor: colors[tone] }]}>
+        <Text variant="eyebrow" tone="card" centred>
           {formatDay(day, "shortMonth")}
         </Text>
       </View>
+      <Text variant="headline" tone={tone} centred style={styles.day}>
+        {formatDay(day, "dayOfMonth")}
+      </Text>
+    </View>
+  );
+}
+
+export function DateRow({ title, day, tone, detail, onPress, children }: Props): ReactElement {
+  const content = (
+    <>
+      <CalendarPage day={day} tone={tone} />
       <View style={styles.words}>
         <Text variant="heading" userText>
           {title}
@@ -58,16 +66,9 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.lg,
   },
-  window: {
-    alignItems: "center",
-    alignSelf: "flex-start",
-    minWidth: 2 * radius.xl,
-    padding: space.sm,
-    paddingTop: space.md,
-    borderRadius: radius.sm,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-  },
+  page: { alignSelf: "flex-start", minWidth: 54, borderRadius: radius.sm, overflow: "hidden" },
+  month: { paddingHorizontal: space.sm, paddingVertical: 2 },
+  day: { padding: space.xs },
   words: { flex: 1 },
   below: { paddingTop: 6 },
 });

@@ -37,7 +37,7 @@ export function DateSections({ dates, today, onEdit }: Props): ReactElement[] {
           <Chip
             tone="leaf"
             icon={nextOn === today ? Heart : undefined}
-            label={daysToGo(nextOn, today)}
+            label={daysToGo(date, nextOn, today)}
           />
         )}
       </DateRow>

@@ -1,8 +1,8 @@
-import { datesApi } from "@windowsill/shared/dates";
+import { type DateEntry, datesApi } from "@windowsill/shared/dates";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import type { ReactElement } from "react";
 import { useRead } from "../../hooks/useRead";
-import { formatDay } from "../../lib/when";
+import { daysBetween, formatDay } from "../../lib/when";
 import { Loaded } from "../../shell/Loaded";
 import { EmptyState } from "../../ui/EmptyState";
 import { Section } from "../../ui/Section";
@@ -10,6 +10,10 @@ import { Sheet } from "../../ui/Sheet";
 import { DateRow } from "./DateRow";
 
 type Props = { coupleId: string; onClose: () => void };
+
+function latestFirst(dates: DateEntry[]): DateEntry[] {
+  return [...dates].sort((one, other) => daysBetween(one.date, other.date));
+}
 
 /** A closed world's dates. Nothing counts down to them any more. */
 export function OldDatesSheet({ coupleId, onClose }: Props): ReactElement {
@@ -22,7 +26,7 @@ export function OldDatesSheet({ coupleId, onClose }: Props): ReactElement {
             <EmptyState icon={CalendarHeart} title="No dates were kept" />
           ) : (
             <Section>
-              {dates.map(({ id, title, date, kind }) => (
+              {latestFirst(dates).map(({ id, title, date, kind }) => (
                 <DateRow
                   key={id}
                   title={title}

@@ -2,15 +2,15 @@ import type { DateEntry } from "@windowsill/shared/dates";
 import { counted } from "../../lib/counted";
 import { daysBetween, formatDay } from "../../lib/when";
 
-export function daysToGo(nextOn: string, today: string): string {
+/** `date` is the day as it was entered, and `nextOn` the day on which it next falls. */
+export function daysToGo(date: string, nextOn: string, today: string): string {
   const days = daysBetween(today, nextOn);
-  return ["Today", "Tomorrow"][days] ?? `${days} days to go`;
+  if (days > 0) return days === 1 ? "Tomorrow" : `${days} days to go`;
+  const years = Number(today.slice(0, 4)) - Number(date.slice(0, 4));
+  return years > 0 ? `${counted(years, "year")} today` : "Today";
 }
 
-/** When a date falls: how many years it will have been if it repeats, or else its whole day. */
 export function describeDate({ date, yearly, nextOn }: DateEntry): string {
-  if (!yearly || !nextOn) return formatDay(date, "weekdayFull");
-  const since = date.slice(0, 4);
-  const years = Number(nextOn.slice(0, 4)) - Number(since);
-  return years > 0 ? `Yearly · ${counted(years, "year")} since ${since}` : `Yearly from ${since}`;
+  if (!yearly) return formatDay(date, "weekdayFull");
+  return `Every year ${nextOn === date ? "from" : "since"} ${date.slice(0, 4)}`;
 }

@@ -16,7 +16,7 @@ import type { MemoryRow } from "./memoryRows";
 import { NoteMemory } from "./NoteMemory";
 import { RitualMemory } from "./RitualMemory";
 
-type Props = Pick<MemoryRow, "memory" | "inTune"> & Pick<World, "coupleId" | "partnerName">;
+type Props = Pick<MemoryRow, "memory" | "isMatch"> & Pick<World, "coupleId" | "partnerName">;
 
 function BloomMemory({ generation, days }: { generation: number; days: number }): ReactElement {
   const plant = (
@@ -45,13 +45,13 @@ function MilestoneMemory({ title }: { title: string }): ReactElement {
   );
 }
 
-export function MemoryCard({ memory, inTune, coupleId, partnerName }: Props): ReactElement {
+export function MemoryCard({ memory, isMatch, coupleId, partnerName }: Props): ReactElement {
   const open = (pathname: string) => () => router.push({ pathname, params: { coupleId } });
   switch (memory.kind) {
     case "ritual":
       return (
         <Card onPress={open(`/reveal/${memory.ritualId}`)}>
-          <RitualMemory ritual={memory} inTune={inTune} partnerName={partnerName} />
+          <RitualMemory ritual={memory} isMatch={isMatch} partnerName={partnerName} />
         </Card>
       );
     case "photo":

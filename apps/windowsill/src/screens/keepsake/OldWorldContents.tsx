@@ -46,9 +46,9 @@ export function OldWorldContents({ world }: { world: PastWorld }): ReactElement 
 
 const styles = StyleSheet.create({
   contents: { gap: space.md, paddingBottom: space.xs },
-  ways: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  ways: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: space.xs },
   way: {
-    flexGrow: 1,
+    minWidth: "18.4%",
     alignItems: "center",
     gap: space.xs,
     paddingHorizontal: 3,

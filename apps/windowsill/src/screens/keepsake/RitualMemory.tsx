@@ -8,11 +8,11 @@ import { space } from "../../ui/theme";
 import { Captioned } from "./Captioned";
 import type { Memory } from "./memoryRows";
 
-type Props = { ritual: Extract<Memory, { kind: "ritual" }>; inTune: boolean; partnerName: string };
+type Props = { ritual: Extract<Memory, { kind: "ritual" }>; isMatch: boolean; partnerName: string };
 
 const ANSWER_LINES = 4;
 
-export function RitualMemory({ ritual, inTune, partnerName }: Props): ReactElement {
+export function RitualMemory({ ritual, isMatch, partnerName }: Props): ReactElement {
   const { title, text, mine, theirs, matched } = ritual;
   if (!ritual.seen) {
     return <Captioned drawing={<Envelope width={64} />} title={title} caption="Ready to open" />;
@@ -21,7 +21,7 @@ export function RitualMemory({ ritual, inTune, partnerName }: Props): ReactEleme
     return (
       <Captioned
         drawing={<Seal size={42} />}
-        eyebrow={inTune ? "In tune" : undefined}
+        eyebrow={isMatch ? "Matched picks" : undefined}
         title={title}
         caption={matched.join(" · ") || "Five picks to look back on"}
       />

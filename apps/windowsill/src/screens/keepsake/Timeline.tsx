@@ -27,14 +27,14 @@ export function Timeline({ world, span, header, empty }: Props): ReactElement {
       keyOf={({ memory }) => memory.id}
       header={header}
       empty={empty}
-      renderItem={({ memory, startsDay, inTune }) => (
+      renderItem={({ memory, startsDay, isMatch }) => (
         <View>
           {startsDay && (
             <Text variant="eyebrow" tone="softInk" heading={2} style={styles.day}>
               {dayHeading(memory.day, today)}
             </Text>
           )}
-          <SteadyCard {...{ memory, inTune, coupleId, partnerName }} />
+          <SteadyCard {...{ memory, isMatch, coupleId, partnerName }} />
         </View>
       )}
     />

@@ -48,12 +48,13 @@ export function Year({ coupleId, empty }: Props): ReactElement {
   const [earlier, setEarlier] = useState<number>();
   const latest = useRead(keepsakeApi.year, { query: { coupleId } }).data;
   const shown = useRead(keepsakeApi.year, { query: { coupleId, year: earlier } });
+  const nothingYet = latest?.months.length === 0 && latest.firstYear === latest.lastYear;
   const quietYear = (
     <EmptyState icon={BookHeart} title="A blank page" message="The arrows lead to other years." />
   );
   return (
     <FormScroll style={styles.page}>
-      {latest && (
+      {latest && !nothingYet && (
         <YearStepper
           year={earlier ?? latest.year}
           first={latest.firstYear}
@@ -62,8 +63,8 @@ export function Year({ coupleId, empty }: Props): ReactElement {
         />
       )}
       <Loaded key={earlier} query={shown}>
-        {({ months, firstYear, lastYear }) => {
-          if (months.length === 0) return firstYear < lastYear ? quietYear : empty;
+        {({ months }) => {
+          if (months.length === 0) return nothingYet ? empty : quietYear;
           return months.map((month) => (
             <PeriodCard
               key={month.month}

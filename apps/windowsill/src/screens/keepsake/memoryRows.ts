@@ -6,7 +6,7 @@ export type Memory = Exclude<KeepsakeEntry, { kind: "match" }>;
 export interface MemoryRow {
   memory: Memory;
   startsDay: boolean;
-  inTune: boolean;
+  isMatch: boolean;
 }
 
 /** A match has no card of its own: it marks its ritual's. */
@@ -19,7 +19,7 @@ export function memoryRows(entries: KeepsakeEntry[]): MemoryRow[] {
     .map((memory, index, memories) => ({
       memory,
       startsDay: memory.day !== memories[index - 1]?.day,
-      inTune: memory.kind === "ritual" && memory.seen && matched.has(memory.ritualId),
+      isMatch: memory.kind === "ritual" && memory.seen && matched.has(memory.ritualId),
     }));
 }
 

@@ -9,7 +9,7 @@ export type Span = Pick<Period, "from" | "to">;
 
 const nouns: Record<EntryKind, [one: string, many?: string]> = {
   ritual: ["ritual"],
-  match: ["day in tune", "days in tune"],
+  match: ["match", "matches"],
   photo: ["photo pair"],
   note: ["note"],
   bloom: ["bloom"],
@@ -25,7 +25,7 @@ export function countLabels(counts: Period["counts"]): { kind: EntryKind; label:
 
 /** "March 2027" for a whole month, otherwise "1 – 7 March", with any year but this one. */
 export function spanTitle({ from, to }: Span, today: string): string {
-  if (!sameYear(from, to)) return `${formatDay(from, "full")} – ${formatDay(to, "full")}`;
+  if (!sameYear(from, to)) return `${formatDay(from, "shortFull")} – ${formatDay(to, "shortFull")}`;
   const last = formatDay(to, sameYear(to, today) ? "dayMonth" : "full");
   if (from.slice(0, 7) !== to.slice(0, 7)) return `${formatDay(from, "dayMonth")} – ${last}`;
   const wholeMonth = from.endsWith("-01") && isLastDayOfMonth(parseISO(to));

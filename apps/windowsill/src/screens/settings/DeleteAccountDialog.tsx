@@ -7,8 +7,7 @@ import type { ReactElement } from "react";
 import { useSignOut } from "../../hooks/useAccount";
 import { useCommand } from "../../hooks/useCommand";
 import { useHome } from "../../hooks/useRead";
-import { ConfirmDialog } from "../../ui/ConfirmDialog";
-import { type Consequence, Consequences } from "./Consequences";
+import { type Consequence, EndingDialog } from "./EndingDialog";
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
   const partner = useHome().data?.partner.name;
@@ -24,19 +23,16 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   ];
   if (partner) consequences.unshift([DoorClosed, `Your world with ${partner} closes.`]);
   return (
-    <ConfirmDialog
-      visible
-      destructive
+    <EndingDialog
       title="Delete your account?"
       message="This happens at once and can’t be undone."
+      consequences={consequences}
       confirmLabel="Delete my account"
       cancelLabel="Keep my account"
       busy={erase.busy}
       error={erase.error}
       onConfirm={async () => (await erase.run()) && signOut()}
       onCancel={onClose}
-    >
-      <Consequences of={consequences} />
-    </ConfirmDialog>
+    />
   );
 }

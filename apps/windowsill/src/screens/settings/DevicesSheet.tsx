@@ -35,14 +35,16 @@ export function DevicesSheet({ onClose }: { onClose: () => void }): ReactElement
       <Loaded query={devices}>
         {({ sessions }) => (
           <Section>
-            {sessions.map(({ id, deviceName, createdAt, current }) => (
-              <ListRow
-                key={id}
-                icon={Smartphone}
-                title={current ? "This device" : (deviceName ?? "Another device")}
-                detail={`Since ${formatInstant(createdAt, now)}`}
-              />
-            ))}
+            {[...sessions]
+              .sort((a, b) => Number(b.current) - Number(a.current))
+              .map(({ id, deviceName, createdAt, current }) => (
+                <ListRow
+                  key={id}
+                  icon={Smartphone}
+                  title={current ? "This device" : (deviceName ?? "Another device")}
+                  detail={`Since ${formatInstant(createdAt, now)}`}
+                />
+              ))}
           </Section>
         )}
       </Loaded>

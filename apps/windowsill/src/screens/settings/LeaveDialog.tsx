@@ -6,14 +6,13 @@ import Sprout from "lucide-react-native/icons/sprout";
 import type { ReactElement } from "react";
 import { useCommand } from "../../hooks/useCommand";
 import { useHome } from "../../hooks/useRead";
-import { ConfirmDialog } from "../../ui/ConfirmDialog";
-import { type Consequence, Consequences } from "./Consequences";
+import { type Consequence, EndingDialog } from "./EndingDialog";
 
 export function LeaveDialog({ onClose }: { onClose: () => void }): ReactElement {
   const partner = useHome().data?.partner.name ?? "your partner";
   const leave = useCommand(pairingApi.leave);
   const consequences: Consequence[] = [
-    [BookHeart, "You both keep the keepsake, read-only. Nothing in an outbox will arrive."],
+    [BookHeart, "You both keep the keepsake, read-only. Anything unsent won’t arrive."],
     [Lock, "What’s still sealed stays with its author for good. Notes already due can be opened."],
     [Eraser, "You can each still delete your own doodles, notes and photos."],
     [
@@ -22,19 +21,16 @@ export function LeaveDialog({ onClose }: { onClose: () => void }): ReactElement 
     ],
   ];
   return (
-    <ConfirmDialog
-      visible
-      destructive
+    <EndingDialog
       title="Leave the couple?"
       message={`This closes your world for you and for ${partner}. It can’t be reopened.`}
+      consequences={consequences}
       confirmLabel="Leave and close our world"
       cancelLabel="Stay"
       busy={leave.busy}
       error={leave.error}
       onConfirm={() => leave.run()}
       onCancel={onClose}
-    >
-      <Consequences of={consequences} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -48,7 +48,7 @@ export function NotificationSections(): ReactElement {
           </Outcome>
         ))}
       </Section>
-      <Section footnote="Once a day on your phone, and never once you have played.">
+      <Section footnote="Once a day on your phone, unless you’ve played.">
         <Outcome kind="error" message={failureOf("reminder")}>
           <SwitchRow
             icon={AlarmClock}

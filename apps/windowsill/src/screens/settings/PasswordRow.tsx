@@ -27,7 +27,7 @@ function PasswordSheet({ onSaved, onClose }: SheetProps): ReactElement {
     >
       <PasswordField
         label="New password"
-        hint={`At least ${limits.passwordMin} characters. An emailed code will always work too.`}
+        hint={`At least ${limits.passwordMin} characters. Emailed codes still work.`}
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={save}

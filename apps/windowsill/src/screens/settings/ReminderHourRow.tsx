@@ -61,5 +61,5 @@ export function ReminderHourRow({ hour, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   part: { gap: space.sm },
   hours: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  hour: { flexGrow: 1, minWidth: "30%", justifyContent: "center", paddingHorizontal: space.sm },
+  hour: { flexGrow: 1, flexBasis: "30%", justifyContent: "center", paddingHorizontal: space.sm },
 });
