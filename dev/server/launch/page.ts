@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import { context } from "esbuild";
+import { context, stop } from "esbuild";
 import { addresses } from "./addresses";
 
 /** Serves the page with the two phones. */
@@ -15,5 +15,7 @@ export async function servePage(): Promise<void> {
     outdir: "dist",
     write: false,
   });
+  // esbuild serves from a process of its own, which would go on holding the port.
+  process.once("exit", stop);
   await build.serve({ host: page.host, port: page.port });
 }
