@@ -14,7 +14,7 @@ const makeSample = {
   summary: "Make a new couple whose history runs up to now",
   status: 201,
   body: z.object({
-    days: z.int().min(1).max(1000).default(370),
+    days: z.int().min(1).max(1000).default(400),
     names: z.tuple([displayNameSchema, displayNameSchema]).default(["Noor", "Sam"]),
     timezone: timezoneSchema.default("Europe/London"),
   }),

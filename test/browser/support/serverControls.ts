@@ -52,7 +52,7 @@ export function serverControls(url) {
     return { noor, sam, id: data.id, code: data.inviteCode };
   }
 
-  /** The same, with a history. It takes `days` (a year if left out), `names` and `timezone`. */
+  /** The same, with a history. It takes `days` (400 if left out), `names` and `timezone`. */
   async function sample(story = {}) {
     const { data } = await api.post("/dev/sample", story);
     const [noor, sam] = data.people.map(asPerson);
