@@ -1,7 +1,7 @@
 import type { Home } from "@windowsill/shared/home";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatDay } from "../../lib/when";
 import { Chip } from "../../ui/Chip";
 import { Text } from "../../ui/Text";
@@ -9,27 +9,39 @@ import { space } from "../../ui/theme";
 import { coupleDay } from "./coupleDay";
 import { streakWords } from "./homeWords";
 
-const LONG_NAMES = 24;
+const LETTERS_BESIDE_STREAK = 20;
 
 export function HomeHeading({ home, now }: { home: Home; now: Date }): ReactElement {
-  const names = `${home.myName} & ${home.partner.name}`;
+  const both = `${home.myName} & ${home.partner.name}`;
+  const beside = both.length * useWindowDimensions().fontScale <= LETTERS_BESIDE_STREAK;
+  const names = (
+    <Text variant={beside ? "headline" : "heading"} heading={1}>
+      {both}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="caption" tone="softInk">
-          {formatDay(coupleDay(home, now), "heading")}
-        </Text>
-        <Text variant={names.length > LONG_NAMES ? "heading" : "headline"} heading={1}>
-          {names}
-        </Text>
+    <View>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="caption" tone="softInk">
+            {formatDay(coupleDay(home, now), "heading")}
+          </Text>
+          {beside && names}
+        </View>
+        <Chip
+          tone="leaf"
+          icon={Sun}
+          label={streakWords(home.streak.current)}
+          style={styles.streak}
+        />
       </View>
-      <Chip tone="leaf" icon={Sun} label={streakWords(home.streak.current)} style={styles.streak} />
+      {!beside && names}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
   words: { flexGrow: 1, flexBasis: 150 },
-  streak: { marginTop: 10 },
+  streak: { alignSelf: "center" },
 });

@@ -29,7 +29,7 @@ export function LatestDoodle({ home, now }: { home: Home; now: Date }): ReactNod
           {unseen && <Badge style={styles.badge} />}
         </View>
         <View style={styles.words}>
-          <Text variant="strong">{`From ${partner.name}`}</Text>
+          <Text variant="strong" numberOfLines={1}>{`From ${partner.name}`}</Text>
           <Text variant="caption" tone="softInk">
             {whenDrawn(doodle.createdAt, now)}
           </Text>

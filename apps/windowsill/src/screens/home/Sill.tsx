@@ -2,6 +2,7 @@ import type { Home } from "@windowsill/shared/home";
 import { stageStart } from "@windowsill/shared/plant";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hourIn } from "../../lib/when";
 import { WindowScene } from "../../ui/drawings/WindowScene";
 import { Text } from "../../ui/Text";
@@ -18,10 +19,12 @@ const WIDTH_PER_SCREEN_HEIGHT = 0.36;
 const NARROWEST = 200;
 
 export function Sill({ home, now }: { home: Home; now: Date }): ReactElement {
-  const { height } = useWindowDimensions();
-  const tap = usePlantTap(coupleDay(home, now));
+  const { top, bottom } = useSafeAreaInsets();
+  const height = useWindowDimensions().height - top - bottom;
+  const { tap, everTapped } = usePlantTap(coupleDay(home, now));
   const bloom = useNotice(home, "bloom");
   const theirTime = partnerTime(home.partner, now);
+  const firstSeed = home.plant.generation === 1 && home.plant.stage === "seed";
   return (
     <View style={styles.sill}>
       <WindowScene
@@ -40,6 +43,11 @@ export function Sill({ home, now }: { home: Home; now: Date }): ReactElement {
         <BloomCard generation={Number(bloom.detail)} onDismiss={bloom.dismiss} />
       ) : (
         <Growth plant={home.plant} />
+      )}
+      {!everTapped && firstSeed && (
+        <Text variant="caption" tone="softInk">
+          All that you do here grows it, even a tap.
+        </Text>
       )}
     </View>
   );

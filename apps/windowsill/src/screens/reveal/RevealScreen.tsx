@@ -16,7 +16,9 @@ function Revealed({ reveal, opensOn }: { reveal: Reveal; opensOn: Scene }): Reac
   const unseen = standingOf(reveal, useUnsent()) === "ready";
   const [scene, setScene] = useState(unseen ? opensOn : "summary");
   const { send } = useSend("seen");
-  const finished = scene === "summary" || !reveal.theirs;
+  // A saved copy can be out of date about whether it has been opened.
+  const openedElsewhere = scene === "sealed" && !unseen;
+  const finished = scene === "summary" || openedElsewhere || !reveal.theirs;
 
   // A reveal that is left half-way stays ready, so that it can be had in full later.
   const markSeen = useEffectEvent(() => unseen && send({ id: reveal.id }));

@@ -14,7 +14,7 @@ function Option({ prompt, chosen, onChoose, value }: Props & { value: string }):
   const checked = value === chosen;
   const look = checked
     ? { backgroundColor: colors.waxTint, borderColor: colors.wax }
-    : { backgroundColor: colors.card, borderColor: colors.line };
+    : { backgroundColor: colors.paper, borderColor: colors.line };
   return (
     <Touchable
       role="radio"

@@ -23,6 +23,8 @@ export function RitualScreen(): ReactElement {
   const query = useRead(ritualsApi.read, { id });
   const ritual = query.data;
   const unsent = useUnsent("answer").find((entry) => entry.id === id);
+  const revealed = ritual?.state === "revealed";
+  const reveal = useRead(ritualsApi.reveal, { id }, { enabled: revealed });
   useSealingMoment(ritual);
 
   if (!ritual) {
@@ -32,7 +34,10 @@ export function RitualScreen(): ReactElement {
       </Screen>
     );
   }
-  if (ritual.state === "revealed") return <Redirect href={routeTo(ritual, coupleId)} />;
+  // The envelope stays until the reveal has arrived, so that no spinner comes between them.
+  if (revealed && (readOnly || !reveal.isPending)) {
+    return <Redirect href={routeTo(ritual, coupleId)} />;
+  }
   if (readOnly) return <ClosedRitual ritual={ritual} />;
   if (ritual.mine) return <SealedAnswer ritual={ritual} answer={ritual.mine} />;
   if (unsent) return <SealedAnswer ritual={ritual} answer={unsent.body} unsent={unsent} />;

@@ -19,6 +19,7 @@ type Props = { ritual: Ritual; answer: SentAnswer; unsent?: Entry<"answer"> };
 export function SealedAnswer({ ritual, answer, unsent }: Props): ReactElement {
   const partner = useHome().data?.partner;
   const now = useNow();
+  const revealed = ritual.state === "revealed";
   const words = {
     sending: { title: "Sending…", lines: ["Your answer is on its way."] },
     waiting: {
@@ -30,7 +31,8 @@ export function SealedAnswer({ ritual, answer, unsent }: Props): ReactElement {
       title: "Sealed — waiting for your partner",
       lines: [partner ? partnerTime(partner, now) : null, "It opens whenever they play."],
     },
-  }[unsent?.status ?? "sealed"];
+    revealed: { title: "Ready to open", lines: ["You have both played."] },
+  }[unsent?.status ?? (revealed ? "revealed" : "sealed")];
 
   const footer = (
     <>
@@ -46,7 +48,12 @@ export function SealedAnswer({ ritual, answer, unsent }: Props): ReactElement {
     </>
   );
   return (
-    <Screen title="Your answer" header={<TopBar title={ritual.title} />} footer={footer} centred>
+    <Screen
+      title="Your answer"
+      header={<TopBar title={ritual.title} />}
+      footer={!revealed && footer}
+      centred
+    >
       <EnvelopeNote {...words} waxed={!unsent} />
     </Screen>
   );

@@ -28,8 +28,8 @@ export function RitualsScreen(): ReactElement {
 
   return (
     <Screen
-      title="All your days"
-      header={<TopBar title="All your days" exit="back" />}
+      title="All days"
+      header={<TopBar title="All days" exit="back" />}
       scroll={false}
       style={styles.body}
     >
