@@ -2,7 +2,8 @@ import { pairingApi } from "@windowsill/shared/pairing";
 import { readNetwork } from "../middleware/network";
 import { setCoupleZone } from "../services/coupleZone";
 import { limitGuesses } from "../services/guesses";
-import { joinWorld, renewInvite, startWorld } from "../services/pairing";
+import { renewInvite, startWorld } from "../services/invites";
+import { joinWorld } from "../services/joining";
 import { type Route, route } from "./route";
 
 export const pairingRoutes: Route[] = [
