@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { type Action, Button } from "./Button";
+import { FocusPoint } from "./FocusPoint";
 import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
-import { useAnnouncement } from "./useAnnouncement";
 
 type Question = { title: string; message: string; confirm: Action; error?: string };
 
@@ -36,7 +36,6 @@ export function FormSheet({
   };
   const question = asking && { discard, removal }[asking];
   const resume = () => setAsking(undefined);
-  useAnnouncement(question?.title);
 
   if (question) {
     const answers = (
@@ -47,9 +46,9 @@ export function FormSheet({
     );
     return (
       <Sheet visible title={question.title} onClose={resume} footer={answers}>
-        <Text role="alert" tone="softInk">
-          {question.message}
-        </Text>
+        <FocusPoint>
+          <Text tone="softInk">{question.message}</Text>
+        </FocusPoint>
         {question.error ? <Notice kind="error" message={question.error} /> : null}
       </Sheet>
     );
