@@ -15,11 +15,14 @@ const NOT_FOR_RELEASE = /^\/?(dev|test|bench)\/|\.test\.tsx?$/;
 // Hermes publishes no compiler for Linux on Arm.
 const hasHermes = !(process.platform === "linux" && process.arch === "arm64");
 
-const output = mkdtempSync(path.join(tmpdir(), "windowsill-bundles-"));
-process.on("exit", () => rmSync(output, { recursive: true }));
+const scratch = mkdtempSync(path.join(tmpdir(), "windowsill-bundles-"));
+const output = path.join(scratch, "export");
+process.on("exit", () => rmSync(scratch, { recursive: true }));
 
 const flags = ["--source-maps", "--output-dir", output, ...(hasHermes ? [] : ["--no-bytecode"])];
-await exportApp("apps/windowsill", flags, { WINDOWSILL_API_URL: "https://windowsill.example" });
+// Metro caches the server's address, under TMPDIR. This one must never reach a real web build.
+const env = { WINDOWSILL_API_URL: "https://windowsill.example", TMPDIR: scratch };
+await exportApp("apps/windowsill", flags, env);
 execFileSync("npm", ["run", "--silent", "build"], { stdio: "inherit" });
 
 function bundlesFor(platform: string): string[] {
