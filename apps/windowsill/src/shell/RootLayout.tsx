@@ -1,7 +1,8 @@
+import { router } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { DeviceEffects } from "../device/DeviceEffects";
 import { useSession, useSessionState } from "../hooks/useSession";
 import { useTask } from "../hooks/useTask";
@@ -28,10 +29,20 @@ function StuckScreen({ message }: { message: string }): ReactElement {
   );
 }
 
+/** Most routes stay open for old keepsakes, so the guards alone would leave a closed world up. */
+function usePairingAfterParting(coupleId: string | null | undefined): void {
+  const before = useRef(coupleId);
+  useEffect(() => {
+    if (before.current && coupleId === null && router.canDismiss()) router.dismissAll();
+    before.current = coupleId;
+  }, [coupleId]);
+}
+
 export function RootLayout(): ReactNode {
   const session = useSessionState();
   const { colors } = useTheme();
   const ready = useAppFonts() && session.status !== "starting";
+  usePairingAfterParting(session.account?.coupleId);
 
   useEffect(() => {
     if (ready) hideSplash();

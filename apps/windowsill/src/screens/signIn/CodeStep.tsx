@@ -26,6 +26,7 @@ export function CodeStep({ email, onBack }: Props): ReactElement {
 
   async function resend(): Promise<void> {
     setResent(false);
+    signIn.reset();
     setResent((await sendCode.run(email)) !== null);
   }
 
@@ -46,7 +47,7 @@ export function CodeStep({ email, onBack }: Props): ReactElement {
         autoFocus
         error={form.errors.code ?? signIn.error}
       />
-      {resent && <Notice kind="success" message="Another code is on its way. Either will work." />}
+      {resent && <Notice kind="success" message="Another code is on its way." />}
       {sendCode.error ? <Notice kind="error" message={sendCode.error} /> : null}
       <Button variant="quiet" label="Send another code" busy={sendCode.busy} onPress={resend} />
     </StepScreen>

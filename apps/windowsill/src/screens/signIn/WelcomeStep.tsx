@@ -35,7 +35,7 @@ export function WelcomeStep({ email, onEmail, onCodeSent, onPassword }: Props): 
         onChangeText={onEmail}
         onSubmitEditing={submit}
         returnKeyType="send"
-        hint="New here? The same code makes your account."
+        hint="New here? This makes your account too."
         error={form.errors.email ?? sendCode.error}
       />
       <View style={styles.ways}>
