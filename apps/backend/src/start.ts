@@ -40,8 +40,8 @@ export async function startServer(
     blame("The database at DATABASE_URL can’t be reached or migrated"),
   );
 
-  const watchdog = await startWatchdog(databaseUrl, services.log);
-  const database = openDatabase(databaseUrl, place.poolSize, watchdog.newSocketOrFail);
+  const watchdog = startWatchdog(databaseUrl, services.log);
+  const database = openDatabase(databaseUrl, place.poolSize, watchdog.connector);
   const events = createPostgresEvents(database.client, services.log);
   const deps: Dependencies = {
     ...database,

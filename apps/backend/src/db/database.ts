@@ -41,20 +41,31 @@ function toJson(value: unknown): string {
   return typeof value === "string" ? value : JSON.stringify(value);
 }
 
+/** How a pool's connections are made, and what PostgreSQL lists them as. */
+export interface Connector {
+  name: string;
+  newSocket(): Socket;
+}
+
 /** The driver's `socket` option, for sockets that are made elsewhere. */
 export function connectingWith(newSocket: () => Socket): postgres.Options<never>["socket"] {
   return ({ path }, host, port) => newSocket().connect(path ? { path } : { host, port });
 }
 
-export function openDatabase(url: string, poolSize = 10, newSocket?: () => Socket): Database {
+export function openDatabase(url: string, poolSize = 10, connector?: Connector): Database {
   const client = postgres(url, {
     max: poolSize,
     // While the database is away, requests fail within seconds and the pool keeps knocking.
     connect_timeout: 2,
     backoff: () => 0.1,
-    socket: newSocket && connectingWith(newSocket),
-    // A process that is cut off mid-transaction must not keep a couple locked.
-    connection: { application_name: "windowsill", idle_in_transaction_session_timeout: 8000 },
+    socket: connector && connectingWith(connector.newSocket),
+    connection: {
+      application_name: connector?.name ?? "windowsill",
+      // A machine that vanishes mid-transaction must not keep a couple locked.
+      tcp_keepalives_idle: 10,
+      tcp_keepalives_interval: 2,
+      tcp_user_timeout: 20_000,
+    },
     onnotice: () => {},
     types: {
       day: { to: 1082, from: [1082], serialize: String, parse: String },
