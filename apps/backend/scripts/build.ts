@@ -6,7 +6,8 @@ import workspace from "../../../package.json";
 
 const backend = join(import.meta.dirname, "..");
 const root = join(backend, "../..");
-const output = join(backend, "dist");
+const [givenFolder] = process.argv.slice(2);
+const output = givenFolder ?? join(backend, "dist");
 const nativePackages = ["sharp", "@node-rs/argon2"];
 
 /** Native code can't be bundled, so those packages are copied with all that they depend on. */
@@ -19,7 +20,7 @@ async function copyNativePackages(): Promise<void> {
   }
 }
 
-await rm(output, { recursive: true, force: true });
+if (!givenFolder) await rm(output, { recursive: true, force: true });
 await build({
   entryPoints: [join(backend, "src/server.ts")],
   outdir: output,
