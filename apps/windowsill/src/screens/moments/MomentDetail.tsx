@@ -47,5 +47,5 @@ export function MomentDetail({ moment, partnerName, now, queued }: Props): React
 const styles = StyleSheet.create({
   words: { gap: space.sm, paddingBottom: space.sm },
   time: { alignSelf: "center" },
-  below: { alignSelf: "center", maxWidth: 260, paddingTop: space.sm },
+  below: { alignSelf: "center", maxWidth: 260 },
 });

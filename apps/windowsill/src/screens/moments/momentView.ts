@@ -11,11 +11,15 @@ export function promptOf({ prompt }: Moment): string {
 }
 
 export function explain(
-  { state, mine, partnerPosted }: Moment,
+  { state, mine, theirs, partnerPosted }: Moment,
   partnerName: string,
   queued: boolean,
 ): string {
-  if (state === "revealed") return "Kept in your keepsake. Tap a photo to see all of it.";
+  if (state === "revealed") {
+    return mine || theirs
+      ? "Kept in your keepsake. Tap a photo to see all of it."
+      : "Both photos have been removed.";
+  }
   if (state === "expired") {
     return mine
       ? "This moment has closed, so your photo stays private to you."
@@ -29,6 +33,6 @@ export function explain(
 
 export const deletionWarnings: Record<Moment["state"], string> = {
   open: "It will be removed, and this moment will end for both of you.",
-  revealed: "It will be removed for both of you, and from your keepsake. The other photo stays.",
+  revealed: "Your half of this pair will be removed for both of you, and from your keepsake.",
   expired: "Only you can see it, and it will be gone for good.",
 };

@@ -19,18 +19,21 @@ import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
 import { TopBar } from "../../ui/TopBar";
 import { Suggestions } from "../gifts/Suggestions";
+import { useShortScreen } from "../gifts/useShortScreen";
 import { noteSchemaAt, quickTimes, resolveOpenTime } from "./openTimes";
 
 export type QueuedNote = { key: string; openAt: string };
 
 const draftSchema = z.object({ body: z.string(), opens: z.string() });
 const BLANK = { body: "", opens: "Tomorrow morning" };
+const ROOM_TO_WRITE = { minHeight: 240 };
 
 export function NoteForm({ onQueued }: { onQueued: (note: QueuedNote) => void }): ReactElement {
   const { outbox } = useAccount();
   const { partnerName } = useWorld();
   const partnerZone = useHome().data?.partner.timezone;
   const now = useNow();
+  const short = useShortScreen();
   const [draft, setDraft, forgetDraft] = useDraft("note", draftSchema, BLANK);
   const openAt = resolveOpenTime(draft.opens, now);
   const theirTime = openAt && formatTime(openAt, partnerZone);
@@ -57,6 +60,7 @@ export function NoteForm({ onQueued }: { onQueued: (note: QueuedNote) => void })
         label="Your note"
         hideLabel
         multiline
+        style={!short && ROOM_TO_WRITE}
         placeholder="Something to find when the time comes"
         value={draft.body}
         onChangeText={(body) => setDraft({ ...draft, body })}

@@ -7,7 +7,6 @@ import { goBack } from "../../ui/goBack";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
 import { DeleteDialog } from "../gifts/DeleteDialog";
-import { addressOf } from "./addressOf";
 import { Letter } from "./Letter";
 import { Unsealing } from "./Unsealing";
 
@@ -22,7 +21,7 @@ export function NoteReader({ id, listed }: Props): ReactElement {
   return (
     <Screen
       title="Note"
-      header={<TopBar title={note ? addressOf(note, partnerName).line : "Note"} exit="back" />}
+      header={<TopBar title={note?.fromMe ? "Your note" : `From ${partnerName}`} exit="back" />}
       footer={
         note?.fromMe && (
           <Button

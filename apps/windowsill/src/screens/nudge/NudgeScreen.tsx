@@ -44,7 +44,7 @@ export function NudgeScreen(): ReactElement {
       <Glow emoji={nudgesApi.send.body.safeParse(values).data?.emoji} sentId={nudge.sentId} />
       <Caption
         title="Thinking of you"
-        message={`A little buzz for ${partnerName}, with nothing to answer.`}
+        message={`A little buzz for ${partnerName}.\nIt needs no answer.`}
       />
       <EmojiChoice value={emoji} error={form.errors.emoji} onChange={setEmoji} />
     </Screen>
