@@ -88,3 +88,21 @@ test("memories, weeks and years hold a history that spans a new year", async ({
   await button(/^December/).click();
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("December 2026");
 });
+
+test("weeks that lie months apart all load, though they fill no screen", async ({
+  server,
+  openPhone,
+}) => {
+  const pair = await server.pair();
+  for (let visit = 0; visit < 3; visit++) {
+    await reveal(pair);
+    await server.advance({ days: 49 });
+  }
+  const { page } = await openPhone({ person: pair.noor, path: "/keepsake" });
+  await page.getByRole("tab", { name: "Weeks" }).click();
+  await expect(page.getByRole("button", { name: "1 ritual" })).toHaveText([
+    /Week 23/,
+    /Week 16/,
+    /Week 9/,
+  ]);
+});

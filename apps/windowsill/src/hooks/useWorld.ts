@@ -22,5 +22,5 @@ export function useWorld(id?: string): World {
     return { coupleId: undefined, readOnly: present === null, partnerName };
   }
   const closed = pastWorlds.find((world) => world.id === coupleId);
-  return { coupleId, readOnly: true, partnerName: closed?.partnerName ?? "Your former partner" };
+  return { coupleId, readOnly: true, partnerName: closed?.partnerName ?? "Former partner" };
 }

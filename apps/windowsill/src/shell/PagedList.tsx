@@ -1,7 +1,8 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { FlatList, Platform, StyleSheet } from "react-native";
 import { codeOf, isUnreachable, messageOf } from "../api/failure";
+import { Button } from "../ui/Button";
 import { LoadingState } from "../ui/LoadingState";
 import { Notice } from "../ui/Notice";
 import { layout, space } from "../ui/theme";
@@ -20,9 +21,12 @@ type Props<Page, Item> = {
   columns?: number;
 };
 
+/** A list too short to scroll never reports that its end was reached. */
+const ENOUGH_TO_SCROLL = 6;
+
 function NextPage({ query }: { query: Pages<unknown> }): ReactElement | null {
   if (query.isFetchingNextPage) return <LoadingState label="Loading more" />;
-  if (!query.hasNextPage || !query.error) return null;
+  if (!query.error) return <Button variant="quiet" label="Show earlier" onPress={query.loadMore} />;
   const action = { label: "Try again", onPress: query.loadMore };
   return isUnreachable(query.error) ? (
     <Notice message="Earlier ones need a connection." action={action} />
@@ -42,9 +46,15 @@ export function PagedList<Page, Item>({
   columns = 1,
 }: Props<Page, Item>): ReactElement {
   const pages = codeOf(query.error) === "not_found" ? undefined : query.data;
+  const items = itemsOf(pages ?? []);
+
+  useEffect(() => {
+    if (items.length < ENOUGH_TO_SCROLL && !query.error && !query.isFetching) query.loadMore();
+  });
+
   return (
     <FlatList
-      data={itemsOf(pages ?? [])}
+      data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => renderItem(item)}
       numColumns={columns}

@@ -1,12 +1,11 @@
 import { type DateEntry, datesApi } from "@windowsill/shared/dates";
-import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import type { ReactElement } from "react";
 import { useRead } from "../../hooks/useRead";
 import { daysBetween, formatDay } from "../../lib/when";
 import { Loaded } from "../../shell/Loaded";
-import { EmptyState } from "../../ui/EmptyState";
 import { Section } from "../../ui/Section";
 import { Sheet } from "../../ui/Sheet";
+import { BlankPage } from "../keepsake/BlankPage";
 import { DateRow } from "./DateRow";
 
 type Props = { coupleId: string; onClose: () => void };
@@ -23,7 +22,7 @@ export function OldDatesSheet({ coupleId, onClose }: Props): ReactElement {
       <Loaded query={list}>
         {({ dates }) =>
           dates.length === 0 ? (
-            <EmptyState icon={CalendarHeart} title="No dates were kept" />
+            <BlankPage message="No dates were kept in this world." />
           ) : (
             <Section>
               {latestFirst(dates).map(({ id, title, date, kind }) => (

@@ -1,13 +1,12 @@
 import { daySchema } from "@windowsill/shared/fields";
 import { useLocalSearchParams } from "expo-router";
-import BookHeart from "lucide-react-native/icons/book-heart";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 import { useWorld } from "../../hooks/useWorld";
-import { EmptyState } from "../../ui/EmptyState";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
+import { BlankPage } from "./BlankPage";
 import { spanTitle } from "./periodWords";
 import { Timeline } from "./Timeline";
 import { useToday } from "./useToday";
@@ -20,9 +19,7 @@ export function MemoriesScreen(): ReactElement {
   const world = useWorld();
   const today = useToday();
   const header = <TopBar exit="back" title={span ? spanTitle(span, today) : "Memories"} />;
-  const empty = (
-    <EmptyState icon={BookHeart} title="A blank page" message="Go back to choose other days." />
-  );
+  const empty = <BlankPage message="Go back to choose other days." />;
   return (
     <Screen title="Memories" header={header} scroll={false} style={styles.body}>
       <Timeline world={world} span={span} empty={empty} />

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import BookHeart from "lucide-react-native/icons/book-heart";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useMe } from "../../hooks/useRead";
 import { useWorld } from "../../hooks/useWorld";
 import { NotFoundScreen } from "../../shell/NotFoundScreen";
-import { EmptyState } from "../../ui/EmptyState";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
+import { BlankPage } from "./BlankPage";
 import { KeepsakeViews } from "./KeepsakeViews";
 import { OldWorldContents } from "./OldWorldContents";
 import { nameOfWorld } from "./pastWorld";
@@ -20,11 +19,7 @@ export function OldWorldScreen(): ReactElement {
 
   const header = <TopBar exit="back" title={nameOfWorld(past)} />;
   const empty = (
-    <EmptyState
-      icon={BookHeart}
-      title="A blank page"
-      message="Anything that you sealed is still under Rituals, Notes or Photos."
-    />
+    <BlankPage message="Anything that you sealed is still under Rituals, Notes or Photos." />
   );
   return (
     <Screen title="Old keepsake" header={header} scroll={false} style={styles.body}>

@@ -1,5 +1,4 @@
 import { keepsakeApi } from "@windowsill/shared/keepsake";
-import BookHeart from "lucide-react-native/icons/book-heart";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useState } from "react";
@@ -7,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { useRead } from "../../hooks/useRead";
 import { formatDay } from "../../lib/when";
 import { Loaded } from "../../shell/Loaded";
-import { EmptyState } from "../../ui/EmptyState";
 import { FormScroll } from "../../ui/FormScroll";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { layout, space } from "../../ui/theme";
+import { BlankPage } from "./BlankPage";
 import { PeriodCard } from "./PeriodCard";
 
 type Props = { coupleId: string | undefined; empty: ReactElement };
@@ -49,9 +48,7 @@ export function Year({ coupleId, empty }: Props): ReactElement {
   const latest = useRead(keepsakeApi.year, { query: { coupleId } }).data;
   const shown = useRead(keepsakeApi.year, { query: { coupleId, year: earlier } });
   const nothingYet = latest?.months.length === 0 && latest.firstYear === latest.lastYear;
-  const quietYear = (
-    <EmptyState icon={BookHeart} title="A blank page" message="The arrows lead to other years." />
-  );
+  const quietYear = <BlankPage message="The arrows lead to other years." />;
   return (
     <FormScroll style={styles.page}>
       {latest && !nothingYet && (

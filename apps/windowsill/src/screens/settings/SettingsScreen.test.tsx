@@ -1,9 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { openApp } from "../../../../../test/phone/openApp";
 import { sampleMe } from "../../../../../test/support/sampleReplies";
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const press = async (name) => fireEventAsync.press(await screen.findByRole("button", { name }));
 
 test("a refused permission brings the tip, which opens the phone’s settings", async () => {
   const quiet = async () => undefined;
