@@ -77,3 +77,18 @@ test("offline, a ready reveal opens and what was seen stays seen", async ({
   await expect.poll(noor.home).toMatchObject({ ritual: { status: "seen" }, notices: [] });
   expect((await pair.sam.home()).ritual.status).toBe("ready");
 });
+
+test("“ready” shows on the event alone, without waiting to read Home again", async ({
+  server,
+  openPhone,
+}) => {
+  const pair = await server.pair();
+  const noor = await openPhone({ person: pair.noor });
+  await expect(button(noor, "Play")).toBeVisible();
+  await playToday(pair.noor);
+  await expect(words(noor, "Sealed. Waiting for Sam.")).toBeVisible();
+
+  await noor.page.route(/\/home$/, (route) => route.abort());
+  await playToday(pair.sam);
+  await expect(button(noor, "Break the seal")).toBeVisible();
+});

@@ -6,7 +6,7 @@ import { type CallFailure, isUnreachable } from "../api/failure";
 import { readOptions } from "../api/reads";
 import type { OpenImageFolder } from "../ports/images";
 import type { TextStorage } from "../ports/storage";
-import { absorbWrite, catchUp } from "../sync/catchUp";
+import { absorbEvent, absorbWrite } from "../sync/catchUp";
 import { type Outbox, openOutbox } from "../sync/outbox";
 import { sends } from "../sync/sends";
 import { createSocket, type EventSocket, type Wire } from "../sync/socket";
@@ -105,9 +105,9 @@ export async function openAccount(
 
   const subscriptions = [
     me.subscribe(({ data }) => data && onMe(data)),
-    socket.subscribe(({ type }) => {
-      void catchUp(queries, type);
-      if (type === "ready") void outbox.flush();
+    socket.subscribe((event) => {
+      void absorbEvent(queries, event);
+      if (event.type === "ready") void outbox.flush();
     }),
     socket.store.subscribe((now, before) => before.up && !now.up && checkIn()),
     ...(owner.coupleId ? [watchHome(queries, client)] : []),

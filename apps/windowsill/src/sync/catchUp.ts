@@ -1,8 +1,9 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { accountApi } from "@windowsill/shared/account";
 import type { Endpoint } from "@windowsill/shared/endpoint";
+import type { WorldEvent } from "@windowsill/shared/events";
 import { type Home, homeApi } from "@windowsill/shared/home";
-import { ritualSummarySchema, ritualsApi } from "@windowsill/shared/rituals";
+import { type RitualSummary, ritualSummarySchema, ritualsApi } from "@windowsill/shared/rituals";
 import { keyOf } from "../api/reads";
 import { type Change, readsOutdatedBy } from "./outdated";
 
@@ -29,13 +30,31 @@ export async function catchUp(queries: QueryClient, change: Change): Promise<voi
   await Promise.all(shown);
 }
 
+function changeOnHome(
+  queries: QueryClient,
+  id: string,
+  change: (ritual: RitualSummary) => RitualSummary,
+): void {
+  queries.setQueryData<Home>(keyOf(homeApi.read), (home) => {
+    if (home?.ritual.id === id) return { ...home, ritual: change(home.ritual) };
+    return home?.earlier?.id === id ? { ...home, earlier: change(home.earlier) } : undefined;
+  });
+}
+
 // If the connection drops right after the 201, Home must not offer the ritual again.
 function markPlayedOnHome(queries: QueryClient, reply: unknown): void {
   const played = ritualSummarySchema.parse(reply);
-  queries.setQueryData<Home>(keyOf(homeApi.read), (home) => {
-    if (home?.ritual.id === played.id) return { ...home, ritual: played };
-    return home?.earlier?.id === played.id ? { ...home, earlier: played } : undefined;
-  });
+  changeOnHome(queries, played.id, () => played);
+}
+
+export function absorbEvent(queries: QueryClient, event: WorldEvent): Promise<void> {
+  // The event alone says that it is ready, so Home needn't wait for another round trip.
+  if (event.type === "ritual_revealed") {
+    changeOnHome(queries, event.ritualId, (ritual) =>
+      ritual.state === "revealed" ? ritual : { ...ritual, state: "revealed", status: "ready" },
+    );
+  }
+  return catchUp(queries, event.type);
 }
 
 export function absorbWrite(

@@ -16,7 +16,7 @@ export function BloomCard({ generation, onDismiss }: Props): ReactElement {
   return (
     <Appear>
       <Card tone="leaf">
-        <View role="status" aria-live="polite">
+        <View role="status" aria-live="polite" collapsable={false}>
           <Text variant="headline" heading={2} centred>
             {title}
           </Text>

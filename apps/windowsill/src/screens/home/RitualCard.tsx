@@ -25,7 +25,7 @@ export function RitualCard({ home, now }: { home: Home; now: Date }): ReactEleme
     <Card>
       <View style={styles.row}>
         <RitualMark standing={standing} size={52} />
-        <View aria-live="polite" style={styles.words}>
+        <View aria-live="polite" collapsable={false} style={styles.words}>
           <Text variant="eyebrow" tone="softInk">
             {`${day} · ${typeNames[ritual.type]}`}
           </Text>

@@ -46,7 +46,7 @@ export function Sill({ home, now }: { home: Home; now: Date }): ReactElement {
       )}
       {!everTapped && firstSeed && (
         <Text variant="caption" tone="softInk">
-          All that you do here grows it, even a tap.
+          Everything you do grows it, even a tap.
         </Text>
       )}
     </View>

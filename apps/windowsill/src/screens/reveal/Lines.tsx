@@ -11,7 +11,7 @@ export function Lines({ reveal, readOnly }: { reveal: Reveal; readOnly: boolean 
   const keptLine = mine.line ? <Bubble tone="wax" name="You" text={mine.line} /> : null;
   return (
     <>
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         {theirs?.line ? (
           <Appear key={theirs.line}>
             <Bubble tone="dusk" name={partnerOf(reveal)} text={theirs.line} />

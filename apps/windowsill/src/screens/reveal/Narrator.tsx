@@ -7,7 +7,7 @@ import { useAnnouncement } from "../../ui/useAnnouncement";
 export function Narrator({ words }: { words: string | undefined }): ReactElement {
   useAnnouncement(words);
   return (
-    <View role="status" aria-live="polite" style={styles.unseen}>
+    <View role="status" aria-live="polite" collapsable={false} style={styles.unseen}>
       <Text>{words}</Text>
     </View>
   );

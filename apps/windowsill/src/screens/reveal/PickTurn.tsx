@@ -11,7 +11,7 @@ import { TurningCard } from "./TurningCard";
 import { Verdict } from "./Verdict";
 
 // Below this, a long word no longer fits on half the screen.
-const SIDE_BY_SIDE_FROM = 360;
+const SIDE_BY_SIDE_FROM = 375;
 
 export function PickTurn({ reveal, pair, turning, settling }: SceneProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   cards: { gap: space.lg },
   row: { flexDirection: "row", gap: space.md, marginHorizontal: -space.xs, marginTop: space.sm },
   half: { flex: 1 },
-  upright: { minHeight: 224, paddingRight: space.xs },
+  upright: { minHeight: 224, paddingHorizontal: space.md },
   words: { flexGrow: 1, justifyContent: "center", paddingBottom: space.lg },
 });

@@ -21,7 +21,7 @@ export function EnvelopeNote({ title, lines, ...envelope }: Props): ReactElement
   return (
     <>
       <Envelope {...envelope} width={Math.min(WIDEST, height * WIDTH_PER_SCREEN_HEIGHT)} />
-      <View role="status" aria-live="polite" style={styles.words}>
+      <View role="status" aria-live="polite" collapsable={false} style={styles.words}>
         <Text variant="title" heading={2} centred>
           {title}
         </Text>

@@ -30,7 +30,7 @@ export function Pager({ page, onPage, children }: PagerProps): ReactElement {
       style={styles.pager}
     >
       {Children.map(children, (child, place) => (
-        <View aria-hidden={place !== page}>
+        <View collapsable={false} aria-hidden={place !== page}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
             {child}
           </ScrollView>
