@@ -42,6 +42,7 @@ test("an active couple's code is refused as full, even after seven days", async 
 test("an unused code expires after seven days, and a new one replaces it", async () => {
   const { person, inviteCode } = await start();
   server.advance({ days: 7 });
+  expect((await person.get("/me")).data.invite.expired).toBe(true);
   const expired = await joinAsStranger(inviteCode);
   expect([expired.status, expired.data.message]).toEqual([410, "Code expired"]);
 

@@ -19,7 +19,10 @@ const meSchema = z.object({
   mutedTopics: z.array(topicSchema),
   reminderHour,
   coupleId: idSchema.nullable(),
-  invite: inviteSchema.nullable().describe("Set while the world waits for its second person"),
+  invite: inviteSchema
+    .extend({ expired: z.boolean() })
+    .nullable()
+    .describe("Set while the world waits for its second person"),
   pastWorlds: z.array(
     z.object({
       id: idSchema,

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { maxLength } from "./limits";
 import { typedLine } from "./text";
 
-function isTimeZone(timeZone: string): boolean {
+export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone });
     return true;

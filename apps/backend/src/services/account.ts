@@ -37,7 +37,7 @@ const selectAccountWorlds = prepared((db, { userId }: Slots<{ userId: string }>)
     .orderBy(desc(couples.endedAt)),
 );
 
-export async function readAccount({ deps, userId }: Visit): Promise<Me> {
+export async function readAccount({ deps, userId, now }: Visit): Promise<Me> {
   const rows = await selectAccountWorlds(deps.db, { userId });
   if (!rows[0]) throw new Refusal("signed_out");
   const current = rows.find(({ couple }) => couple?.status !== "dissolved")?.couple;
@@ -46,7 +46,11 @@ export async function readAccount({ deps, userId }: Visit): Promise<Me> {
     coupleId: current?.id ?? null,
     invite:
       current?.status === "pending" && current.inviteCode
-        ? { inviteCode: current.inviteCode, codeExpiresAt: current.codeExpiresAt.toISOString() }
+        ? {
+            inviteCode: current.inviteCode,
+            codeExpiresAt: current.codeExpiresAt.toISOString(),
+            expired: current.codeExpiresAt <= now,
+          }
         : null,
     pastWorlds: rows.flatMap(({ couple, partnerName }) =>
       couple?.status === "dissolved"

@@ -42,15 +42,13 @@ async function beginLifeTogether(
   const [couple] = await activate(tx, { id, day, dayBefore: addDays(day, -1) });
   if (couple) await fillDueDays(tx, couple, now);
   if (!startDate) return;
-  await tx
-    .insert(dates)
-    .values({
-      coupleId: id,
-      kind: "custom",
-      title: "Our anniversary",
-      date: startDate,
-      yearly: true,
-    });
+  await tx.insert(dates).values({
+    coupleId: id,
+    kind: "custom",
+    title: "Our anniversary",
+    date: startDate,
+    yearly: true,
+  });
 }
 
 export async function joinWorld(

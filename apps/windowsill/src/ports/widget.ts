@@ -1,4 +1,4 @@
-export interface WidgetLink {
+interface WidgetLink {
   /** Names the person and the world that the token was issued for. */
   owner: string;
   token: string;

@@ -1,11 +1,10 @@
-import { accountApi } from "@windowsill/shared/account";
+import { accountApi, type Me } from "@windowsill/shared/account";
 import { type Invite, pairingApi } from "@windowsill/shared/pairing";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCommand } from "../../hooks/useCommand";
 import { useSocketUp } from "../../hooks/useConnection";
-import { useNow } from "../../hooks/useNow";
 import { useRead } from "../../hooks/useRead";
 import { formatDay, localDayOf } from "../../lib/when";
 import { Button } from "../../ui/Button";
@@ -20,10 +19,9 @@ import { UnpairedScreen } from "./UnpairedScreen";
 
 const POLL_MS = 10_000;
 
-export function InviteScreen({ invite }: { invite: Invite }): ReactElement {
+export function InviteScreen({ invite }: { invite: NonNullable<Me["invite"]> }): ReactElement {
   useRead(accountApi.me, {}, { refetchInterval: useSocketUp() ? false : POLL_MS });
-  const expired = useNow() >= new Date(invite.codeExpiresAt);
-  return expired ? <ExpiredInvite /> : <OpenInvite {...invite} />;
+  return invite.expired ? <ExpiredInvite /> : <OpenInvite {...invite} />;
 }
 
 function JoinInstead(): ReactElement {
