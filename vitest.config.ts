@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
@@ -5,6 +6,8 @@ export default defineConfig({
     include: ["{apps,packages,dev,test}/**/*.test.ts"],
     globalSetup: "test/support/templateDatabase.ts",
     setupFiles: "test/support/seedProperties.ts",
+    // Each worker has a pool of its own, and a default PostgreSQL allows 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 60_000,
   },

@@ -81,6 +81,10 @@ test("a file is removed only if no row names it and it is over an hour old", asy
   await deps.media.write(recent, bytes);
 
   await sweep("remove_orphaned_files");
+  expect(await deps.media.read(orphan), "a file from before the database was made").toEqual(bytes);
+
+  await sql`update installation set created_at = now() - interval '2 hours'`;
+  await sweep("remove_orphaned_files");
   expect(await Promise.all([orphan, recent, foreign].map(deps.media.read))).toEqual([
     null,
     bytes,

@@ -98,6 +98,11 @@ CREATE TABLE "photos" (
 	"moment_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blooms" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"couple_id" uuid NOT NULL,

@@ -25,13 +25,13 @@ export function createMediaFolder(root: string): MediaStore {
     },
     read: (id: string) => readFile(pathOf(id)).catch(nullIfMissing),
     remove: (id: string) => rm(pathOf(id), { force: true }),
-    async *listOlderThan(instant: Date): AsyncIterable<string[]> {
+    async *listWritten(from: Date, to: Date): AsyncIterable<string[]> {
       const folders = (await readdir(root).catch(nullIfMissing)) ?? [];
       for (const folder of folders.filter((name) => /^[0-9a-f]{2}$/.test(name))) {
         const ids: string[] = [];
         for (const id of await readdir(join(root, folder))) {
           const file = await stat(pathOf(id)).catch(nullIfMissing);
-          if (file && file.mtime < instant) ids.push(id);
+          if (file && file.mtime >= from && file.mtime < to) ids.push(id);
         }
         yield ids;
       }

@@ -3,6 +3,7 @@ import { drizzle } from "drizzle-orm/postgres-js";
 import { migrate } from "drizzle-orm/postgres-js/migrator";
 import { Logger, runMigrations } from "graphile-worker";
 import postgres from "postgres";
+import { installation } from "./schema/installation";
 
 const CHECKOUT_FOLDER = new URL("../../drizzle", import.meta.url);
 
@@ -16,7 +17,9 @@ export async function migrateDatabase(url: string, folder: URL = CHECKOUT_FOLDER
   });
   try {
     await client`select pg_advisory_lock(hashtext('windowsill migrations'))`;
-    await migrate(drizzle(client), { migrationsFolder: fileURLToPath(folder) });
+    const db = drizzle(client, { casing: "snake_case" });
+    await migrate(db, { migrationsFolder: fileURLToPath(folder) });
+    await db.insert(installation).values({}).onConflictDoNothing();
     await runMigrations({ connectionString: url, logger: new Logger(() => () => {}) });
   } finally {
     await client.end();

@@ -4,6 +4,6 @@ export interface MediaStore {
   read(id: string): Promise<Uint8Array | null>;
   /** Succeeds if the file is already gone. */
   remove(id: string): Promise<void>;
-  /** The ids of files written before an instant, in batches. */
-  listOlderThan(instant: Date): AsyncIterable<string[]>;
+  /** The ids of files written between two instants, in batches. */
+  listWritten(from: Date, to: Date): AsyncIterable<string[]>;
 }
