@@ -15,16 +15,22 @@ type Props = {
 };
 
 export function EmptyState({ title, message, icon, drawing, action }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, shadow } = useTheme();
   return (
     <View style={styles.state}>
       {drawing}
       {icon && (
-        <View style={styles.window}>
-          <View style={[styles.arch, { backgroundColor: colors.waxTint }]}>
-            <Icon icon={icon} size={34} tone="wax" />
+        <View style={styles.cards}>
+          <View style={[styles.card, styles.behind, { backgroundColor: colors.duskTint }]} />
+          <View
+            style={[
+              styles.card,
+              styles.front,
+              { backgroundColor: colors.waxTint, boxShadow: shadow },
+            ]}
+          >
+            <Icon icon={icon} size={38} tone="wax" />
           </View>
-          <View style={[styles.sill, { backgroundColor: colors.line }]} />
         </View>
       )}
       <View style={styles.words}>
@@ -42,8 +48,6 @@ export function EmptyState({ title, message, icon, drawing, action }: Props): Re
   );
 }
 
-const ARCH = 92;
-
 const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
@@ -52,16 +56,9 @@ const styles = StyleSheet.create({
     gap: space.xl,
     paddingVertical: space.xl,
   },
-  window: { alignItems: "center" },
-  arch: {
-    width: ARCH,
-    height: ARCH,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingTop: space.sm,
-    borderTopLeftRadius: ARCH / 2,
-    borderTopRightRadius: ARCH / 2,
-  },
-  sill: { width: ARCH + space.xl, height: 6, borderRadius: radius.pill },
+  cards: { flexDirection: "row-reverse" },
+  card: { width: 92, height: 116, borderRadius: radius.md },
+  behind: { marginLeft: -52, transform: [{ rotate: "10deg" }] },
+  front: { alignItems: "center", justifyContent: "center", transform: [{ rotate: "-7deg" }] },
   words: { gap: space.sm, width: "100%", maxWidth: 320 },
 });

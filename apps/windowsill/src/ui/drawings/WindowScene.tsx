@@ -8,6 +8,8 @@ import { Layer } from "./Layer";
 import { Plant } from "./Plant";
 import { WindowView } from "./WindowView";
 
+export const WINDOW_SHAPE = 300 / 216;
+
 type Props = {
   hour: number;
   growth: number;
@@ -56,7 +58,7 @@ export function WindowScene({
 
 const styles = StyleSheet.create({
   frame: { alignSelf: "center", maxWidth: "100%", borderRadius: radius.md },
-  scene: { width: "100%", aspectRatio: 300 / 216, pointerEvents: "none" },
+  scene: { width: "100%", aspectRatio: WINDOW_SHAPE, pointerEvents: "none" },
   onSill: {
     position: "absolute",
     top: "7%",
