@@ -1,6 +1,6 @@
 import { signInApi } from "@windowsill/shared/signIn";
 import { deviceName, modelName, osName } from "expo-device";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import type { Client } from "../../api/client";
 import { useSession } from "../../hooks/useSession";
 import { type Task, useTask } from "../../hooks/useTask";
@@ -29,5 +29,9 @@ export function useSignIn<Proof extends object>(prove: Prove<Proof>): Task<[Proo
 
 export function useSendCode(): Task<[email: string], undefined> {
   const { guest } = useSession();
-  return useTask((email: string) => guest.call(signInApi.sendCode, { body: { email } }));
+  return useTask((email: string) => {
+    // A screen makes room only for a keyboard that opens after it has appeared.
+    Keyboard.dismiss();
+    return guest.call(signInApi.sendCode, { body: { email } });
+  });
 }
