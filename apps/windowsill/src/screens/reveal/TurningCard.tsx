@@ -30,6 +30,8 @@ export function TurningCard(props: Props): ReactElement {
   const transform = [{ perspective: 1000 }, letter ? { rotateX: angle } : { rotateY: angle }];
   // The back gives way to the face while the card is edge-on.
   const backOpacity = during(turning, reducedMotion ? [0, 1] : [0.5, 0.501], [1, 0]);
+  // Android fades each layer by itself, so a card that is fading in would show through its back.
+  const faceOpacity = during(turning, [0, 0.01], [0, 1]);
 
   return (
     <Animated.View
@@ -45,10 +47,12 @@ export function TurningCard(props: Props): ReactElement {
           style={[styles.side, { backgroundColor: colors.leafTint, opacity: shared }]}
         />
       )}
-      <Text variant="eyebrow" tone={tone} numberOfLines={1}>
-        {name}
-      </Text>
-      {children}
+      <Animated.View style={[styles.face, { opacity: faceOpacity }]}>
+        <Text variant="eyebrow" tone={tone} numberOfLines={1}>
+          {name}
+        </Text>
+        {children}
+      </Animated.View>
       <Animated.View style={[styles.side, { backgroundColor: colors[tone], opacity: backOpacity }]}>
         <View style={[styles.emblem, { borderColor: colors[`${tone}Tint`] }]}>
           <Icon icon={Sprout} size={40} tone={`${tone}Tint`} />
@@ -59,7 +63,8 @@ export function TurningCard(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: space.sm, padding: space.lg, borderRadius: radius.lg },
+  card: { flexGrow: 1, padding: space.lg, borderRadius: radius.lg },
+  face: { flexGrow: 1, gap: space.sm },
   side: { position: "absolute", inset: 0, borderRadius: radius.lg, pointerEvents: "none" },
   emblem: {
     flex: 1,
