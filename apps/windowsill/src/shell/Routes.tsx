@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import type { ReactElement } from "react";
 import { useHeldInvite } from "../screens/arrival/heldInvite";
 import type { Owner } from "../state/owner";
@@ -33,18 +33,16 @@ export function Routes({ owner }: { owner: Owner | undefined }): ReactElement {
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
   useHeldInvite(owner !== undefined);
+  // On a phone this also shows between screens as they slide, where no screen's own colour reaches.
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation: reducedMotion ? "fade" : "default",
-        contentStyle: { backgroundColor: colors.paper },
-      }}
-    >
-      <Stack.Protected guard={!owner}>{screens(["sign-in"])}</Stack.Protected>
-      <Stack.Protected guard={owner?.coupleId === null}>{screens(whileUnpaired)}</Stack.Protected>
-      <Stack.Protected guard={Boolean(owner)}>{screens(whileSignedIn)}</Stack.Protected>
-      <Stack.Protected guard={Boolean(owner?.coupleId)}>{screens(whilePaired)}</Stack.Protected>
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false, animation: reducedMotion ? "fade" : "default" }}>
+        <Stack.Protected guard={!owner}>{screens(["sign-in"])}</Stack.Protected>
+        <Stack.Protected guard={owner?.coupleId === null}>{screens(whileUnpaired)}</Stack.Protected>
+        <Stack.Protected guard={Boolean(owner)}>{screens(whileSignedIn)}</Stack.Protected>
+        <Stack.Protected guard={Boolean(owner?.coupleId)}>{screens(whilePaired)}</Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }
