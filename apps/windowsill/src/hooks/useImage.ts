@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
+import { IMAGE_READ } from "../state/imageCache";
 import type { StoredEntry } from "../sync/sends";
 import { useAccount } from "./useAccount";
 
@@ -8,7 +9,7 @@ export type ImageSource = string | StoredEntry["image"] | null;
 export function useImage(source: ImageSource): { uri: string | undefined; failed: boolean } {
   const { images, outbox } = useAccount();
   const { data, errorUpdateCount } = useQuery({
-    queryKey: ["image", source],
+    queryKey: [IMAGE_READ, source],
     queryFn: source
       ? () =>
           typeof source === "string" ? images.uriFor(source) : outbox.images.uriOf(source.name)

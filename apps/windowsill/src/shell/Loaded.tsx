@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { codeOf, isUnreachable, messageOf } from "../api/failure";
+import { isUnreachable, messageOf } from "../api/failure";
 import { ErrorState } from "../ui/ErrorState";
 import { LoadingState } from "../ui/LoadingState";
 
@@ -14,8 +14,7 @@ export function Loaded<T>({ query, children }: Props<T>): ReactNode {
   const [error, setError] = useState(query.error);
   if (query.error !== error && !query.isFetching) setError(query.error);
 
-  const deleted = codeOf(query.error) === "not_found";
-  if (query.data !== undefined && !deleted) return children(query.data);
+  if (query.data !== undefined) return children(query.data);
   if (!error) return <LoadingState />;
 
   const words = isUnreachable(error)

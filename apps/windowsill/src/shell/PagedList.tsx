@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, useEffect } from "react";
 import { FlatList, Platform, StyleSheet } from "react-native";
-import { codeOf, isUnreachable, messageOf } from "../api/failure";
+import { isUnreachable, messageOf } from "../api/failure";
 import { Button } from "../ui/Button";
 import { LoadingState } from "../ui/LoadingState";
 import { Notice } from "../ui/Notice";
@@ -45,8 +45,7 @@ export function PagedList<Page, Item>({
   header,
   columns = 1,
 }: Props<Page, Item>): ReactElement {
-  const pages = codeOf(query.error) === "not_found" ? undefined : query.data;
-  const items = itemsOf(pages ?? []);
+  const items = itemsOf(query.data ?? []);
 
   useEffect(() => {
     if (items.length < ENOUGH_TO_SCROLL && !query.error && !query.isFetching) query.loadMore();

@@ -10,6 +10,7 @@ import { absorbEvent, absorbWrite } from "../sync/catchUp";
 import { type Outbox, openOutbox } from "../sync/outbox";
 import { sends } from "../sync/sends";
 import { createSocket, type EventSocket, type Wire } from "../sync/socket";
+import { forgetErasedPartner } from "../sync/takenBack";
 import { watchHome } from "../sync/watchHome";
 import { openCache } from "./cache";
 import { type Drafts, openDrafts } from "./drafts";
@@ -60,17 +61,17 @@ export async function openAccount(
   openedAs: Me,
   { onMe, onSignedOut }: Listeners,
 ): Promise<Account> {
-  const { apiUrl, transport, connect, storage, openImageFolder, newKey } = platform;
+  const { apiUrl, transport, connect, storage, openImageFolder, newKey, report } = platform;
   const owner = ownerOf(openedAs);
   const clock = createServerClock();
   const client = createClient({ apiUrl, transport, token, onReply: clock.learnFrom, onFailure });
   const socket = createSocket({ apiUrl, token, connect, onSignedOut });
-  const images = createImageCache(openImageFolder("cached", owner.userId), client);
   const [cache, drafts] = await Promise.all([
     openCache(storage, owner),
     openDrafts(storage, owner),
   ]);
   const { queries } = cache;
+  const images = createImageCache(openImageFolder("cached", owner.userId), client, queries, report);
   const outbox = await openOutbox({
     owner,
     client,
@@ -103,8 +104,14 @@ export async function openAccount(
     await absorbWrite(queries, accountApi.update, undefined, updated);
   }
 
+  let known = openedAs;
   const subscriptions = [
-    me.subscribe(({ data }) => data && onMe(data)),
+    me.subscribe(({ data }) => {
+      if (!data) return;
+      forgetErasedPartner(queries, known, data);
+      known = data;
+      onMe(data);
+    }),
     socket.subscribe((event) => {
       void absorbEvent(queries, event);
       if (event.type === "ready") void outbox.flush();
@@ -112,7 +119,6 @@ export async function openAccount(
     socket.store.subscribe((now, before) => before.up && !now.up && checkIn()),
     ...(owner.coupleId ? [watchHome(queries, client)] : []),
   ];
-  images.keepThoseIn(queries.getQueriesData({})).catch(platform.report);
 
   return {
     ...owner,
@@ -135,7 +141,7 @@ export async function openAccount(
       for (const unsubscribe of subscriptions) unsubscribe();
       socket.stop();
       outbox.stop();
-      await Promise.all([cache.erase(), images.erase().catch(platform.report)]);
+      await Promise.all([cache.erase(), images.erase().catch(report)]);
     },
   };
 }

@@ -4,6 +4,7 @@ import { momentsApi } from "@windowsill/shared/moments";
 import { ritualsApi } from "@windowsill/shared/rituals";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { memoryStorage } from "../../../../test/support/memoryDevice";
+import { CallFailure } from "../api/failure";
 import { keyOf } from "../api/reads";
 import { openCache } from "./cache";
 
@@ -39,6 +40,15 @@ test("a read is saved even if its last refresh failed", async () => {
     await queries.prefetchQuery({ queryKey: datesKey, queryFn: () => Promise.reject(new Error()) });
   });
   expect((await openCache(storage, owner)).queries.getQueryData(datesKey)).toEqual(saved);
+});
+
+test("a read of something that the server no longer has is forgotten", async () => {
+  const storage = await storageAfter(async ({ queries }) => {
+    queries.setQueryData(datesKey, dates("We met"));
+    const gone = new CallFailure({ code: "not_found", message: "" });
+    await queries.prefetchQuery({ queryKey: datesKey, queryFn: () => Promise.reject(gone) });
+  });
+  expect(storage.items.get("windowsill.cache")).not.toContain("We met");
 });
 
 test("a read that no longer fits its schema is left out, and the rest load", async () => {

@@ -1,9 +1,9 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { accountApi } from "@windowsill/shared/account";
 import { homeApi } from "@windowsill/shared/home";
-import { isFinalRefusal } from "../api/failure";
+import { codeOf, isFinalRefusal } from "../api/failure";
 import { keyOf } from "../api/reads";
 import type { TextStorage } from "../ports/storage";
 import { type Owner, ownerKey } from "./owner";
@@ -23,6 +23,11 @@ export interface Cache {
 /** The device holds one cache. Another owner's is deleted instead of being loaded. */
 export async function openCache(storage: TextStorage, owner: Owner): Promise<Cache> {
   const queries = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, read) {
+        if (codeOf(error) === "not_found") read.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       queries: {
         // The system's word on the connection is only a hint, so every read is tried.

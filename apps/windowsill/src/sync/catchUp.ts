@@ -6,6 +6,7 @@ import { type Home, homeApi } from "@windowsill/shared/home";
 import { type RitualSummary, ritualSummarySchema, ritualsApi } from "@windowsill/shared/rituals";
 import { keyOf } from "../api/reads";
 import { type Change, readsOutdatedBy } from "./outdated";
+import { forgetTakenBack } from "./takenBack";
 
 /** Writes whose reply is the new value of a read. */
 const answeredReads = new Map<Endpoint, Endpoint>([
@@ -54,6 +55,7 @@ export function absorbEvent(queries: QueryClient, event: WorldEvent): Promise<vo
       ritual.state === "revealed" ? ritual : { ...ritual, state: "revealed", status: "ready" },
     );
   }
+  forgetTakenBack(queries, event);
   return catchUp(queries, event.type);
 }
 

@@ -1,8 +1,11 @@
 import type { Note } from "@windowsill/shared/notes";
+import MailX from "lucide-react-native/icons/mail-x";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
+import { useWorldEvents } from "../../hooks/useConnection";
 import { useWorld } from "../../hooks/useWorld";
 import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
 import { goBack } from "../../ui/goBack";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
@@ -18,6 +21,16 @@ export function NoteReader({ id, listed }: Props): ReactElement {
   // The list has the words before the envelope has finished opening, so it isn't followed.
   const [note, setNote] = useState(listed);
   const [deleting, setDeleting] = useState(false);
+  const [gone, setGone] = useState(false);
+  useWorldEvents((event) => event.type === "note_deleted" && event.noteId === id && setGone(true));
+
+  if (gone && !deleting) {
+    return (
+      <Screen title="Note" header={<TopBar title="Note" exit="back" />}>
+        <EmptyState icon={MailX} title="This note isn’t here any more" />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Note"
