@@ -143,6 +143,7 @@ test("what was queued for an ex is never sent, and is gone once there is a new p
   const repaired = await launch(() => ({}), { coupleId: "second" });
   await repaired.flush();
   expect([alone.tries(), repaired.tries(), storage.items.size]).toEqual([[], [], 0]);
+  expect(repaired.store.getState().cleared).toBe(0);
 });
 
 test("another user neither sees nor erases what the first left", async () => {

@@ -15,6 +15,8 @@ export type OutboxState = {
   failures: Partial<Record<SendKind, number>>;
   /** The latest 2xx of each kind. It tells of entries from before a restart, which nobody awaits. */
   deliveries: Partial<Record<SendKind, { key: string; reply: unknown }>>;
+  /** How many things for a closed world were deleted unannounced, until the person has been told. */
+  cleared: number;
 };
 
 export type Content = { id?: string; body?: unknown; image?: LocalImage };
@@ -27,7 +29,10 @@ interface OutboxStore {
   erase(): Promise<void>;
 }
 
-const WORLD_CLOSED = { code: "world_changed", message: refusals.world_changed[1] };
+const WORLD_CLOSED = {
+  code: "world_changed",
+  message: `${refusals.world_changed[1]} It stays here until you pair again.`,
+};
 
 /** What is queued, in memory and in storage. */
 export async function openOutboxStore(
@@ -46,6 +51,7 @@ export async function openOutboxStore(
     unreadable: records.filter(({ entry }) => !entry).map(({ name }) => name),
     failures: {},
     deliveries: {},
+    cleared: 0,
   }));
   const find = (key: string) => store.getState().entries.find((entry) => entry.key === key);
 
@@ -95,10 +101,10 @@ export async function openOutboxStore(
   }
 
   // What was meant for an ex can be read back while unpaired, and is gone before a new partner is in.
-  for (const entry of store.getState().entries) {
-    if (entry.coupleId === coupleId) continue;
-    await (coupleId ? remove(entry.key) : setRefusal(entry.key, WORLD_CLOSED));
-  }
+  const strays = store.getState().entries.filter((entry) => entry.coupleId !== coupleId);
+  for (const { key } of strays) await (coupleId ? remove(key) : setRefusal(key, WORLD_CLOSED));
+  const unwarned = strays.filter(({ refusal }) => refusal?.message !== WORLD_CLOSED.message);
+  if (coupleId) store.setState({ cleared: unwarned.filter(hasContent).length });
 
   return {
     store,
