@@ -1,13 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { homeApi } from "@windowsill/shared/home";
+import { keepsakeApi } from "@windowsill/shared/keepsake";
+import { ritualsApi } from "@windowsill/shared/rituals";
 import { expect, onTestFinished, test, vi } from "vitest";
-import { keyOf } from "../../apps/windowsill/src/api/reads";
+import { keyOf, readOptions } from "../../apps/windowsill/src/api/reads";
 import { createSession } from "../../apps/windowsill/src/state/session";
 import { handWorkedWires, memoryImageFolder, memoryStorage } from "../support/memoryDevice";
+import { playToday } from "../support/play";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
-const note = { body: { body: "Only for Ben", openAt: "2030-02-14T08:00:00Z" } };
+const note = { body: { body: "Only for Ben", openAt: "2027-03-02T08:00:00Z" } };
 const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
 
 function phone({ stored = [], token = null, online = true, timeZone = "UTC" } = {}) {
@@ -15,11 +18,11 @@ function phone({ stored = [], token = null, online = true, timeZone = "UTC" } = 
   const { wires, connect } = handWorkedWires();
   const fetch = (request) =>
     device.online ? server.fetch(request) : Promise.reject(new TypeError("offline"));
-  const vault = {
-    read: async () => (device.locked ? Promise.reject(new Error("locked")) : device.token),
-    write: async (token) => void Object.assign(device, { token }),
-    clear: () => vault.write(null),
-  };
+  const vault = (name) => ({
+    read: async () => (device.locked ? Promise.reject(new Error("locked")) : device[name]),
+    write: async (token) => void Object.assign(device, { [name]: token }),
+    clear: () => vault(name).write(null),
+  });
   const platform = {
     apiUrl: "http://windowsill.test",
     transport: { adapter: "fetch", env: { fetch } },
@@ -30,7 +33,7 @@ function phone({ stored = [], token = null, online = true, timeZone = "UTC" } = 
     timeZone: () => timeZone,
     report() {},
   };
-  const session = createSession(platform, vault);
+  const session = createSession(platform, vault("token"), vault("toRevoke"));
   const device = {
     ...session,
     token,
@@ -111,6 +114,17 @@ test("signing out revokes the token and leaves nothing on the device", async () 
   await eventually(async () => expect((await ana.get("/me")).status).toBe(401));
 });
 
+test("a sign-out made with no connection is revoked once there is one", async () => {
+  const { device, ana } = await phoneWithUnsentNote();
+  await device.signOut(device.account());
+  await device.resume();
+  expect([device.status(), (await ana.get("/me")).status]).toEqual(["signedOut", 200]);
+  device.online = true;
+  await device.resume();
+  await eventually(() => expect(device.toRevoke).toBeNull());
+  expect([device.status(), (await ana.get("/me")).status]).toEqual(["signedOut", 401]);
+});
+
 test("a phone that slept through a parting and a new pairing brings nothing along", async () => {
   const { device, ana, ben } = await phoneWithUnsentNote();
   await ben.post("/couples/leave");
@@ -121,6 +135,41 @@ test("a phone that slept through a parting and a new pairing brings nothing alon
   await device.account().outbox.flush();
   expect((await next.ben.get("/notes")).data.notes).toEqual([]);
   expect(device.storedText()).not.toContain("Only for Ben");
+  expect(device.account().outbox.store.getState().cleared).toBe(1);
+});
+
+/** Reads as a screen would that has since been closed, and waits until the text is saved. */
+async function readAndSave(device, endpoint, args, text) {
+  const { queries, client } = device.account();
+  await queries.fetchQuery(readOptions(client, endpoint, args));
+  await eventually(() => expect(device.storedText()).toContain(text));
+}
+
+test("a note that its author deletes leaves the saved reads that nobody has open", async () => {
+  const { ana, ben } = await server.couple();
+  const { id } = (await ana.post("/notes", note.body)).data;
+  server.clock.set(note.body.openAt);
+  await ben.post(`/notes/${id}/open`);
+  const device = phone();
+  await device.signIn(ben.token);
+  await readAndSave(device, keepsakeApi.memories, {}, "Only for Ben");
+  await ana.delete(`/notes/${id}`);
+  device.wires.at(-1).say(server.eventsFor(ben).at(-1));
+  await eventually(() => expect(device.storedText()).not.toContain("Only for Ben"));
+});
+
+test("an ex's deleted account leaves the saved reads, even if the event was missed", async () => {
+  server.clock.set("2027-03-07T12:00:00Z");
+  const { ana, ben } = await server.couple();
+  await playToday(ana);
+  const { id } = (await playToday(ben, ["The long call"])).data;
+  await ben.post("/couples/leave");
+  const device = phone();
+  await device.signIn(ana.token);
+  await readAndSave(device, ritualsApi.reveal, { id }, "The long call");
+  await ben.delete("/me");
+  await device.resume();
+  await eventually(() => expect(device.storedText()).not.toMatch(/The long call|"Ben"/));
 });
 
 test("what happened while the socket was down is read when it returns", async () => {

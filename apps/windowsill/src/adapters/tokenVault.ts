@@ -1,12 +1,16 @@
 import * as SecureStore from "expo-secure-store";
 import type { TokenVault } from "../ports/storage";
 
-const KEY = "windowsill.token";
 // The default can't be read while the phone is locked, which is when background work runs.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const tokenVault: TokenVault = {
-  read: () => SecureStore.getItemAsync(KEY, options),
-  write: (token) => SecureStore.setItemAsync(KEY, token, options),
-  clear: () => SecureStore.deleteItemAsync(KEY, options),
-};
+function vaultAt(key: string): TokenVault {
+  return {
+    read: () => SecureStore.getItemAsync(key, options),
+    write: (token) => SecureStore.setItemAsync(key, token, options),
+    clear: () => SecureStore.deleteItemAsync(key, options),
+  };
+}
+
+export const tokenVault = vaultAt("windowsill.token");
+export const revocationVault = vaultAt("windowsill.toRevoke");

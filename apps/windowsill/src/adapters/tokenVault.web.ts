@@ -1,9 +1,12 @@
 import type { TokenVault } from "../ports/storage";
 
-const KEY = "windowsill.token";
+function vaultAt(key: string): TokenVault {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (token) => localStorage.setItem(key, token),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
 
-export const tokenVault: TokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
-};
+export const tokenVault = vaultAt("windowsill.token");
+export const revocationVault = vaultAt("windowsill.toRevoke");

@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { addNetworkStateListener } from "expo-network";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { AppState } from "react-native";
-import { tokenVault } from "../adapters/tokenVault";
+import { revocationVault, tokenVault } from "../adapters/tokenVault";
 import { ServicesContext } from "../hooks/useServices";
 import { SessionContext } from "../hooks/useSession";
 import type { AppServices } from "../ports/services";
@@ -12,7 +12,9 @@ import { devicePlatform } from "./devicePlatform";
 type Props = { services: AppServices; children: ReactNode };
 
 export function AppProviders({ services, children }: Props): ReactElement {
-  const [session] = useState(() => createSession(devicePlatform(services), tokenVault));
+  const [session] = useState(() =>
+    createSession(devicePlatform(services), tokenVault, revocationVault),
+  );
 
   useEffect(() => {
     void session.resume();

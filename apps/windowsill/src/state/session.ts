@@ -7,6 +7,7 @@ import type { TokenVault } from "../ports/storage";
 import { type Account, openAccount, type Platform } from "./account";
 import { forgetIdentity, recallIdentity, rememberIdentity } from "./identity";
 import { ownerKey, ownerOf } from "./owner";
+import { createRevocations } from "./revocations";
 
 export type SessionState =
   | { status: "starting" | "signedOut"; account?: undefined }
@@ -25,11 +26,16 @@ export interface Session {
   signOut(account: Account): Promise<void>;
 }
 
-export function createSession(platform: Platform, vault: TokenVault): Session {
+export function createSession(
+  platform: Platform,
+  vault: TokenVault,
+  revocationVault: TokenVault,
+): Session {
   const { apiUrl, transport, storage, report } = platform;
   const store = createStore<SessionState>(() => ({ status: "starting" }));
   const show = (state: SessionState) => store.setState(state, true);
   const inTurn = createTurns();
+  const revocations = createRevocations(platform, revocationVault);
 
   /** Changes of account never overlap, and one that fails can be taken up again by `resume`. */
   function change(step: () => Promise<void>): Promise<void> {
@@ -78,6 +84,7 @@ export function createSession(platform: Platform, vault: TokenVault): Session {
     guest: createClient({ apiUrl, transport }),
     resume: () =>
       change(async () => {
+        revocations.send().catch(report);
         const { account } = store.getState();
         if (account) return account.wake();
         const token = await vault.read();
@@ -86,15 +93,17 @@ export function createSession(platform: Platform, vault: TokenVault): Session {
       }),
     signIn: (token) =>
       change(async () => {
+        revocations.send().catch(report);
         await vault.write(token);
         await enter(token, null);
       }),
     signOut: (account) =>
       change(async () => {
         if (store.getState().account === account) {
-          // Signing out works with no connection. The token is then only forgotten, not revoked.
-          account.client.call(accountApi.signOut).catch(() => undefined);
+          const token = await vault.read();
+          if (token) await revocations.add(token).catch(report);
           await leave();
+          revocations.send().catch(report);
         }
         await Promise.all([account.outbox.erase(), account.drafts.erase()]);
       }),
