@@ -5,6 +5,7 @@ import { useServices } from "../hooks/useServices";
 import { useSessionState } from "../hooks/useSession";
 import { clearDevice } from "./clearDevice";
 import { LocalNotifications } from "./LocalNotifications";
+import { useAskAfterAnswer } from "./useAskAfterAnswer";
 import { useChores } from "./useChores";
 import { useNotificationPermission } from "./useNotificationPermission";
 import { usePush } from "./usePush";
@@ -15,6 +16,7 @@ function WhilePaired(): ReactNode {
   const { status } = useNotificationPermission();
   const home = useHome().data;
   useWidget();
+  useAskAfterAnswer();
   if (!notifier || !home || status !== "granted") return null;
   // The key renews the week of reminders each day, even if nothing else has changed.
   return <LocalNotifications key={home.ritual.day} notifier={notifier} home={home} />;

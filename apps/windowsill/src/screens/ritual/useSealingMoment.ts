@@ -1,20 +1,14 @@
 import type { Ritual } from "@windowsill/shared/rituals";
-import { useEffect, useEffectEvent, useRef } from "react";
-import { useNotificationPermission } from "../../device/useNotificationPermission";
+import { useEffect, useRef } from "react";
 import { haptics } from "../../ui/haptics";
 
-/** When the server takes the answer, the seal is felt, and notifications have a reason to ask. */
+/** When the server takes the answer, the seal is felt. */
 export function useSealingMoment(ritual: Ritual | undefined): void {
-  const { ask } = useNotificationPermission();
   const sealed = ritual && ritual.mine !== null;
   const wasSealed = useRef(sealed);
-  const onSealed = useEffectEvent(() => {
-    haptics.seal();
-    void ask();
-  });
 
   useEffect(() => {
-    if (sealed && wasSealed.current === false) onSealed();
+    if (sealed && wasSealed.current === false) haptics.seal();
     wasSealed.current = sealed;
   }, [sealed]);
 }
