@@ -65,6 +65,14 @@ export function formatTime(instant: Instant, timeZone?: string): string {
   return formatTime(new Date(2001, 0, 15, hour, minute));
 }
 
+/** "6:40 am" in another zone, with the weekday if it isn't the viewer's. Null if nothing differs. */
+export function formatTimeAway(instant: Instant, timeZone: string): string | null {
+  const time = formatTime(instant, timeZone);
+  const weekday = new Date(instant).toLocaleDateString("en-GB", { timeZone, weekday: "long" });
+  if (weekday !== format(instant, "EEEE")) return `${time} on ${weekday}`;
+  return time === formatTime(instant) ? null : time;
+}
+
 const nearDays: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
 
 function dayInWords(instant: Instant, now: Date): string {

@@ -1,8 +1,8 @@
 import type { Home } from "@windowsill/shared/home";
-import { formatTime } from "../../lib/when";
+import { formatTimeAway } from "../../lib/when";
 
 /** Null when both their clocks say the same. */
 export function partnerTime({ name, timezone }: Home["partner"], now: Date): string | null {
-  const theirs = formatTime(now, timezone);
-  return theirs === formatTime(now) ? null : `It is ${theirs} for ${name}.`;
+  const theirs = formatTimeAway(now, timezone);
+  return theirs && `It is ${theirs} for ${name}.`;
 }

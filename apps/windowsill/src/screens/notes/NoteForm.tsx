@@ -10,7 +10,7 @@ import { useHome } from "../../hooks/useRead";
 import { NOT_STORED } from "../../hooks/useSend";
 import { useTask } from "../../hooks/useTask";
 import { useWorld } from "../../hooks/useWorld";
-import { formatTime } from "../../lib/when";
+import { formatTimeAway } from "../../lib/when";
 import { Button } from "../../ui/Button";
 import { DateTimeField } from "../../ui/DateTimeField";
 import { Notice } from "../../ui/Notice";
@@ -36,7 +36,7 @@ export function NoteForm({ onQueued }: { onQueued: (note: QueuedNote) => void })
   const short = useShortScreen();
   const [draft, setDraft, forgetDraft] = useDraft("note", draftSchema, BLANK);
   const openAt = resolveOpenTime(draft.opens, now);
-  const theirTime = openAt && formatTime(openAt, partnerZone);
+  const theirTime = openAt && partnerZone && formatTimeAway(openAt, partnerZone);
   const form = useForm(noteSchemaAt(now), { body: draft.body, openAt });
 
   const seal = useTask(async (body: { body: string; openAt: string }) => {
@@ -81,11 +81,7 @@ export function NoteForm({ onQueued }: { onQueued: (note: QueuedNote) => void })
         value={openAt}
         min={now}
         onChange={(date) => setDraft({ ...draft, opens: date?.toISOString() ?? "" })}
-        hint={
-          openAt && theirTime !== formatTime(openAt)
-            ? `That’s ${theirTime} for ${partnerName}.`
-            : undefined
-        }
+        hint={theirTime ? `That’s ${theirTime} for ${partnerName}.` : undefined}
         error={form.errors.openAt}
       />
     </Screen>
