@@ -7,6 +7,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomValues: require("node:crypto").randomFillSync,

@@ -5,10 +5,10 @@ import { AppProviders } from "../../apps/windowsill/src/shell/AppProviders";
 import { sampleHome, sampleMe } from "../support/sampleReplies";
 import { apiUrl, serve } from "./cannedServer";
 
-/** Starts the whole app at a route, signed in as Ana, who is paired with Ben. */
-export async function openApp(initialUrl, { replies = {}, services = {} } = {}) {
+/** Starts the whole app at a route, by default signed in as Ana, who is paired with Ben. */
+export async function openApp(initialUrl, { replies = {}, services = {}, signedIn = true } = {}) {
   serve({ "GET /me": sampleMe(), "GET /home": sampleHome(), ...replies });
-  await tokenVault.write("session-token");
+  if (signedIn) await tokenVault.write("session-token");
   const allServices = { apiUrl, ...services };
   renderRouter(path.join(__dirname, "../../apps/windowsill/app"), {
     initialUrl,

@@ -4,12 +4,6 @@ import { Platform } from "react-native";
 import { DateField } from "./DateField";
 import { DateTimeField } from "./DateTimeField";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 function shownPicker() {
   return Platform.OS === "android"
     ? DateTimePickerAndroid.open.mock.lastCall[0]
