@@ -1,9 +1,10 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { goBack } from "./goBack";
 import { IconButton } from "./IconButton";
+import { SystemBack } from "./SystemBack";
 import { Text } from "./Text";
 import { layout, space } from "./theme";
 
@@ -22,6 +23,7 @@ type Props = {
 export function TopBar({ title, exit = "close", onExit = goBack, trailing }: Props): ReactElement {
   return (
     <View style={styles.bar}>
+      {Platform.OS === "android" && <SystemBack onPress={onExit} />}
       <View style={styles.side}>
         <IconButton {...exits[exit]} onPress={onExit} />
       </View>

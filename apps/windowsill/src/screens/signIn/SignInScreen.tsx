@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { type ReactElement, useState } from "react";
 import { CodeStep } from "./CodeStep";
 import { PasswordStep } from "./PasswordStep";
 import { WelcomeStep } from "./WelcomeStep";
@@ -8,15 +7,6 @@ import { WelcomeStep } from "./WelcomeStep";
 export function SignInScreen(): ReactElement {
   const [step, setStep] = useState<"welcome" | "code" | "password">("welcome");
   const [email, setEmail] = useState("");
-
-  useEffect(() => {
-    if (Platform.OS !== "android" || step === "welcome") return;
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep("welcome");
-      return true;
-    });
-    return () => listener.remove();
-  }, [step]);
 
   const onBack = () => setStep("welcome");
   const address = { email, onEmail: setEmail, onCodeSent: () => setStep("code") };
