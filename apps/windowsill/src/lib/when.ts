@@ -2,6 +2,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { knownZone } from "./knownZone";
 
 type Instant = string | number | Date;
 
@@ -35,9 +36,10 @@ export function localDayOf(instant: Instant): string {
   return format(instant, "yyyy-MM-dd");
 }
 
+/** A zone that this device doesn't know reads as its own, so no other time is claimed for it. */
 function clockIn(timeZone: string, instant: Instant): { hour: number; minute: number } {
   const text = new Intl.DateTimeFormat("en-GB", {
-    timeZone,
+    timeZone: knownZone(timeZone),
     hour: "2-digit",
     minute: "2-digit",
     hour12: false,
@@ -68,7 +70,10 @@ export function formatTime(instant: Instant, timeZone?: string): string {
 /** "6:40 am" in another zone, with the weekday if it isn't the viewer's. Null if nothing differs. */
 export function formatTimeAway(instant: Instant, timeZone: string): string | null {
   const time = formatTime(instant, timeZone);
-  const weekday = new Date(instant).toLocaleDateString("en-GB", { timeZone, weekday: "long" });
+  const weekday = new Date(instant).toLocaleDateString("en-GB", {
+    timeZone: knownZone(timeZone),
+    weekday: "long",
+  });
   if (weekday !== format(instant, "EEEE")) return `${time} on ${weekday}`;
   return time === formatTime(instant) ? null : time;
 }

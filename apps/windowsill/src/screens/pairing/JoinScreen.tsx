@@ -11,6 +11,8 @@ import { StepScreen } from "../arrival/StepScreen";
 import { codeIn } from "./inviteMessage";
 import { NameField, useNameDraft } from "./NameField";
 
+const typedFields = pairingApi.join.body.omit({ timezone: true });
+
 const adviceByRefusal: Record<string, string> = {
   code_not_found: "Check each character, or ask your partner for their latest code.",
   code_expired: "Your partner can make a new code on their invite page.",
@@ -23,10 +25,10 @@ export function JoinScreen(): ReactElement {
   const [displayName, setDisplayName] = useNameDraft();
   const nameInput = useRef<TextInput>(null);
   const join = useCommand(pairingApi.join);
-  const form = useForm(pairingApi.join.body, { code, displayName, timezone: deviceZone() });
-  const submit = form.submit((body) => join.run({ body }));
+  const form = useForm(typedFields, { code, displayName });
+  const submit = form.submit((typed) => join.run({ body: { ...typed, timezone: deviceZone() } }));
   const advice = adviceByRefusal[join.code ?? ""];
-  const problem = form.errors.timezone ?? (advice ? undefined : join.error);
+  const problem = advice ? undefined : join.error;
 
   return (
     <StepScreen

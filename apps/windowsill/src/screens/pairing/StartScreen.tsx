@@ -10,17 +10,18 @@ import { Notice } from "../../ui/Notice";
 import { StepScreen } from "../arrival/StepScreen";
 import { NameField, useNameDraft } from "./NameField";
 
+const typedFields = pairingApi.start.body.omit({ timezone: true });
+
 export function StartScreen(): ReactElement {
   const [displayName, setDisplayName, clearName] = useNameDraft();
   const [startDate, setStartDate] = useState<string | null>(null);
   const start = useCommand(pairingApi.start);
-  const form = useForm(pairingApi.start.body, { displayName, startDate, timezone: deviceZone() });
-  const submit = form.submit(async (body) => {
-    if (!(await start.run({ body }))) return;
+  const form = useForm(typedFields, { displayName, startDate });
+  const submit = form.submit(async (typed) => {
+    if (!(await start.run({ body: { ...typed, timezone: deviceZone() } }))) return;
     clearName();
     router.dismissTo("/pairing");
   });
-  const problem = form.errors.timezone ?? start.error;
 
   return (
     <StepScreen
@@ -43,7 +44,7 @@ export function StartScreen(): ReactElement {
         clearable
         error={form.errors.startDate}
       />
-      {problem ? <Notice kind="error" message={problem} /> : null}
+      {start.error ? <Notice kind="error" message={start.error} /> : null}
     </StepScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { Home } from "@windowsill/shared/home";
+import { knownZone } from "../../lib/knownZone";
 import { formatTime, nextMidnightIn } from "../../lib/when";
 
 export interface Midnight {
@@ -23,10 +24,15 @@ export function midnightsFor(
     return zone === myZone ? "Midnight for you both" : `${partner.name}’s midnight`;
   }
 
+  function whereAndWhen(zone: string): string {
+    if (!knownZone(zone)) return placeOf(zone);
+    return `${placeOf(zone)} · ${formatTime(nextMidnightIn(zone, now), myZone)} for you`;
+  }
+
   return [...new Set([myZone, partner.timezone, timezone])].map((zone) => ({
     zone,
     title: whose(zone),
-    detail: `${placeOf(zone)} · ${formatTime(nextMidnightIn(zone, now), myZone)} for you`,
+    detail: whereAndWhen(zone),
     chosen: zone === timezone,
   }));
 }
