@@ -74,8 +74,9 @@ test("a slow photo holds up the next photo but not an answer", async () => {
   const outbox = await device().launch((args) => (args.image ? never() : "sealed"));
   await outbox.send("photo", { id: "a", image });
   await outbox.send("photo", { id: "b", image });
-  const { delivered } = await outbox.send("answer", { id: "r", body: { values: ["A"] } });
-  expect(await delivered).toBe("sealed");
+  const { key } = await outbox.send("answer", { id: "r", body: { values: ["A"] } });
+  await settle();
+  expect(outbox.store.getState().deliveries).toEqual({ answer: { key, reply: "sealed" } });
   expect(outbox.tries().map(({ id }) => id)).toEqual(["a", "r"]);
 });
 
@@ -84,11 +85,12 @@ test.each(["unreachable", "throttled", "internal", "signed_out"])(
   async (code) => {
     const answer = vi.fn(() => "done").mockImplementationOnce(() => refuse(code));
     const outbox = await device().launch(answer);
-    const { delivered } = await outbox.send("note", note("one"));
+    const { key } = await outbox.send("note", note("one"));
     await settle();
     expect(outbox.entries()).toMatchObject([{ refusal: null }]);
     await vi.advanceTimersByTimeAsync(1000);
-    expect([await delivered, outbox.entries()]).toEqual(["done", []]);
+    expect(outbox.store.getState().deliveries).toEqual({ note: { key, reply: "done" } });
+    expect(outbox.entries()).toEqual([]);
   },
 );
 
@@ -111,7 +113,7 @@ test("a refused entry keeps its content and its reason, blocks nothing and can b
 test("a delivered entry stays listed until the reads have caught up", async () => {
   const onDelivered = () => new Promise((resolve) => setTimeout(resolve, 300));
   const outbox = await device().launch(() => ({}), { onDelivered });
-  await (await outbox.send("note", note("one"))).delivered;
+  await outbox.send("note", note("one"));
   await settle();
   expect(outbox.entries()).toHaveLength(1);
   await vi.advanceTimersByTimeAsync(300);

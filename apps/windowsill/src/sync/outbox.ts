@@ -7,26 +7,13 @@ import type { TextStorage } from "../ports/storage";
 import type { Owner } from "../state/owner";
 import { backoffMs } from "./backoff";
 import { type Content, type OutboxState, openOutboxStore } from "./outboxStore";
-import {
-  type SendArgs,
-  type SendKind,
-  type SendReply,
-  type StoredEntry,
-  sendKinds,
-  sends,
-} from "./sends";
-
-/** `delivered` settles only on a 2xx, which may follow a retry, or never come. */
-type Receipt<Reply> = { key: string; delivered: Promise<Reply> };
+import { type SendArgs, type SendKind, type StoredEntry, sendKinds, sends } from "./sends";
 
 export interface Outbox {
   store: StoreApi<OutboxState>;
   images: ImageFolder;
   /** Resolves once the entry is stored, and rejects if it couldn't be. */
-  send<K extends SendKind>(
-    kind: K,
-    ...args: Optionally<SendArgs<K>>
-  ): Promise<Receipt<SendReply<K>>>;
+  send<K extends SendKind>(kind: K, ...args: Optionally<SendArgs<K>>): Promise<{ key: string }>;
   /** Tries all that waits now, and resolves when each kind is empty or has failed. */
   flush(): Promise<void>;
   retry(key: string): Promise<void>;
@@ -59,7 +46,6 @@ export async function openOutbox(options: Options): Promise<Outbox> {
   const { store } = queue;
   const running = new Map<SendKind, Promise<void>>();
   const timers = new Map<SendKind, ReturnType<typeof setTimeout>>();
-  const awaited = new Map<string, (reply: unknown) => void>();
   let stopped = false;
 
   function nextOf(kind: SendKind): StoredEntry | undefined {
@@ -92,8 +78,6 @@ export async function openOutbox(options: Options): Promise<Outbox> {
       });
       if (stopped) return;
       const caughtUp = onDelivered(entry, reply);
-      awaited.get(key)?.(reply);
-      awaited.delete(key);
       store.setState(({ deliveries }) => ({
         deliveries: { ...deliveries, [kind]: { key, reply } },
       }));
@@ -137,12 +121,11 @@ export async function openOutbox(options: Options): Promise<Outbox> {
     await Promise.all(sendKinds.map(run));
   }
 
-  async function send(kind: SendKind, content: Content = {}): Promise<Receipt<unknown>> {
+  async function send(kind: SendKind, content: Content = {}): Promise<{ key: string }> {
     const key = newKey();
-    const delivered = new Promise((resolve) => awaited.set(key, resolve));
     await queue.add(key, kind, content);
     void run(kind);
-    return { key, delivered };
+    return { key };
   }
 
   return {
