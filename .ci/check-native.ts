@@ -74,7 +74,7 @@ test("iOS: the app and the widget share an app group", () => {
 test("iOS: a release asks only for the camera and photos, and may refresh in the background", () => {
   const info = read("ios/Windowsill/Info.plist");
   const asked = captures(info, /NS(\w+)UsageDescription/g);
-  assert.deepEqual(asked, ["Camera", "LocalNetwork", "PhotoLibrary"]);
+  assert.deepEqual(asked, ["Camera", "LocalNetwork", "PhotoLibrary", "PhotoLibraryAdd"]);
   // Expo adds the local network so that a debug build can find Metro.
   assert.ok(project.includes("Strip Local Network Keys for Release"));
   assert.match(info, /BGTaskSchedulerPermittedIdentifiers/);
@@ -116,6 +116,11 @@ test("Android: no provider serves the doodle to other apps", async () => {
   const patched = read(library, "java/com/reactnativeandroidwidget/RNWidget.java");
   assert.equal(patched.includes("RNWidgetImageProvider"), false);
   assert.equal((await parserFor("java")).parse(patched)?.rootNode.hasError, false);
+});
+
+test("neither app is mirrored on a phone set to a right-to-left language", () => {
+  assert.match(read("ios/Windowsill/Info.plist"), /supportsRTL<\/key>\s*<false\/>/);
+  assert.match(read("android/app/src/main/res/values/strings.xml"), /supportsRTL"[^>]*>false</);
 });
 
 for (const platform of ["ios", "android"]) {

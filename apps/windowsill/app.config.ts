@@ -68,6 +68,10 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       appleTeamId: process.env.WINDOWSILL_APPLE_TEAM_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // The share sheet's Save Image needs it.
+        NSPhotoLibraryAddUsageDescription: "Windowsill adds a picture when you choose to save it.",
+      },
       entitlements: { "com.apple.security.application-groups": [appGroup] },
       googleServicesFile: ifFirebase(firebase.files.ios),
     },
@@ -84,11 +88,13 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     web: { output: "single", lang: "en-GB", favicon: local("assets/favicon.png") },
     plugins: [
-      "expo-router",
+      ["expo-router", { sitemap: false }],
       "expo-apple-authentication",
       "expo-background-task",
       ["expo-build-properties", buildProperties],
       ["expo-image-picker", pickerPermissions],
+      // The words are English. Mirrored, an invite code would read backwards.
+      ["expo-localization", { supportsRTL: false }],
       // Its rules also keep files and databases out of a phone-to-phone transfer.
       ["expo-secure-store", { faceIDPermission: false }],
       [
