@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { parseJson } from "../lib/parseJson";
 import type { TextStorage } from "../ports/storage";
 import type { Owner } from "./owner";
-import { openShelf, parseStored } from "./shelf";
+import { openShelf } from "./shelf";
 
 const storedDraft = z.object({
   version: z.literal(1),
@@ -24,7 +25,7 @@ export async function openDrafts(storage: TextStorage, owner: Owner): Promise<Dr
   const store = createStore<Record<string, unknown>>(() => ({}));
 
   for (const { name, text } of await shelf.readAll()) {
-    const draft = parseStored(storedDraft, text);
+    const draft = parseJson(storedDraft, text);
     if (draft?.coupleId === coupleId) store.setState({ [name]: draft.value });
     else if (draft) await shelf.remove(name);
   }

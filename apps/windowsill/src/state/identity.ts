@@ -1,7 +1,7 @@
 import { accountApi, type Me } from "@windowsill/shared/account";
 import { z } from "zod";
+import { parseJson } from "../lib/parseJson";
 import type { TextStorage } from "../ports/storage";
-import { parseStored } from "./shelf";
 
 const KEY = "windowsill.identity";
 const storedIdentity = z.object({ tokenEnd: z.string(), me: accountApi.me.response });
@@ -13,7 +13,7 @@ function endOf(token: string): string {
 
 /** Who this token was last known to belong to, so that a launch needs no connection. */
 export async function recallIdentity(storage: TextStorage, token: string): Promise<Me | null> {
-  const identity = parseStored(storedIdentity, await storage.getItem(KEY));
+  const identity = parseJson(storedIdentity, await storage.getItem(KEY));
   return identity?.tokenEnd === endOf(token) ? identity.me : null;
 }
 

@@ -3,7 +3,7 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { wholeApi } from "@windowsill/shared/api";
 import { homeApi } from "@windowsill/shared/home";
 import { z } from "zod";
-import { parseStored } from "./shelf";
+import { parseJson } from "../lib/parseJson";
 
 type SavedRead = DehydratedState["queries"][number];
 
@@ -90,7 +90,7 @@ function revive({ queryKey, queryHash, data, at }: z.infer<typeof storedRead>): 
 
 /** A read that no longer fits its schema is left out, and the others come back as outdated. */
 export function unpackReads(text: string): PersistedClient {
-  const { owner = "", reads = [] } = parseStored(storedReads, text) ?? {};
+  const { owner = "", reads = [] } = parseJson(storedReads, text) ?? {};
   return {
     buster: owner,
     timestamp: Date.now(),

@@ -1,4 +1,3 @@
-import type { z } from "zod";
 import type { TextStorage } from "../ports/storage";
 
 /** Records with a storage key each, so that neither damage nor a second tab can take the rest. */
@@ -7,14 +6,6 @@ export interface Shelf {
   write(name: string, record: unknown): Promise<void>;
   remove(name: string): Promise<void>;
   clear(): Promise<void>;
-}
-
-export function parseStored<T>(schema: z.ZodType<T>, text: string | null): T | undefined {
-  try {
-    return schema.safeParse(JSON.parse(text ?? "null")).data;
-  } catch {
-    return undefined;
-  }
 }
 
 export function openShelf(storage: TextStorage, topic: string, userId: string): Shelf {

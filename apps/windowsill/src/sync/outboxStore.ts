@@ -1,10 +1,11 @@
 import { refusals } from "@windowsill/shared/refusals";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createTurns } from "../lib/inTurn";
+import { parseJson } from "../lib/parseJson";
 import type { ImageFolder, LocalImage } from "../ports/images";
 import type { TextStorage } from "../ports/storage";
 import type { Owner } from "../state/owner";
-import { openShelf, parseStored } from "../state/shelf";
+import { openShelf } from "../state/shelf";
 import { hasContent, type SendKind, type StoredEntry, storedEntry } from "./sends";
 
 export type OutboxState = {
@@ -44,7 +45,7 @@ export async function openOutboxStore(
   const inTurn = createTurns();
   const records = (await shelf.readAll()).map(({ name, text }) => ({
     name,
-    entry: parseStored(storedEntry, text),
+    entry: parseJson(storedEntry, text),
   }));
   const store = createStore<OutboxState>(() => ({
     entries: records.flatMap(({ entry }) => entry ?? []).sort((a, b) => a.order - b.order),

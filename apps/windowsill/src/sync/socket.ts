@@ -1,6 +1,6 @@
 import { eventSchema, socket, type WorldEvent } from "@windowsill/shared/events";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { parseStored } from "../state/shelf";
+import { parseJson } from "../lib/parseJson";
 import { backoffMs } from "./backoff";
 
 const ANSWER_WITHIN_MS = 8000;
@@ -65,7 +65,7 @@ export function createSocket({ apiUrl, token, connect, onSignedOut }: Options): 
   function receive(text: string): void {
     after(socket.heartbeatSeconds * 1000, ping);
     // An event from a newer server still says that something has changed.
-    const event = parseStored(eventSchema, text) ?? { type: "refetch" };
+    const event = parseJson(eventSchema, text) ?? { type: "refetch" };
     if (event.type === "pong") return;
     if (event.type === "ready") {
       failures = 0;

@@ -2,8 +2,8 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { goBack } from "./goBack";
 import { IconButton } from "./IconButton";
+import { leaveScreen } from "./leaveScreen";
 import { SystemBack } from "./SystemBack";
 import { Text } from "./Text";
 import { layout, space } from "./theme";
@@ -20,7 +20,12 @@ type Props = {
   trailing?: ReactNode;
 };
 
-export function TopBar({ title, exit = "close", onExit = goBack, trailing }: Props): ReactElement {
+export function TopBar({
+  title,
+  exit = "close",
+  onExit = leaveScreen,
+  trailing,
+}: Props): ReactElement {
   return (
     <View style={styles.bar}>
       {Platform.OS === "android" && <SystemBack onPress={onExit} />}

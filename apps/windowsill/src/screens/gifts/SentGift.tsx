@@ -5,7 +5,7 @@ import { useTask } from "../../hooks/useTask";
 import type { Entry } from "../../sync/sends";
 import { Appear } from "../../ui/Appear";
 import { type Action, Button } from "../../ui/Button";
-import { goBack } from "../../ui/goBack";
+import { leaveScreen } from "../../ui/leaveScreen";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
 import { useAnnouncement } from "../../ui/useAnnouncement";
@@ -44,7 +44,7 @@ export function SentGift({
   const retry = useTask(useAccount().outbox.flush);
   const words = confirmation ?? progressOf(entry);
   const next = {
-    sending: { label: "Done", onPress: goBack },
+    sending: { label: "Done", onPress: leaveScreen },
     waiting: { label: "Try again", onPress: retry.run, busy: retry.busy },
     refused: { label: "Open the outbox", onPress: () => router.replace("/unsent") },
   }[entry && !confirmation ? entry.status : "sending"];

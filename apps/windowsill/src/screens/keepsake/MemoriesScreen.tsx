@@ -9,7 +9,7 @@ import { TopBar } from "../../ui/TopBar";
 import { BlankPage } from "./BlankPage";
 import { spanTitle } from "./periodWords";
 import { Timeline } from "./Timeline";
-import { useToday } from "./useToday";
+import { useKeepsakeDay } from "./useKeepsakeDay";
 
 const spanSchema = z.object({ from: daySchema, to: daySchema });
 
@@ -17,7 +17,7 @@ const spanSchema = z.object({ from: daySchema, to: daySchema });
 export function MemoriesScreen(): ReactElement {
   const span = spanSchema.safeParse(useLocalSearchParams()).data;
   const world = useWorld();
-  const today = useToday();
+  const today = useKeepsakeDay();
   const header = <TopBar exit="back" title={span ? spanTitle(span, today) : "Memories"} />;
   const empty = <BlankPage message="Go back to choose other days." />;
   return (

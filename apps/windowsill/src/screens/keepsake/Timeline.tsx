@@ -9,7 +9,7 @@ import { space } from "../../ui/theme";
 import { MemoryCard } from "./MemoryCard";
 import { dayHeading, memoryRows } from "./memoryRows";
 import type { Span } from "./periodWords";
-import { useToday } from "./useToday";
+import { useKeepsakeDay } from "./useKeepsakeDay";
 
 type Props = { world: World; span?: Span; header?: ReactElement; empty: ReactElement };
 
@@ -19,7 +19,7 @@ const SteadyCard = memo(MemoryCard);
 export function Timeline({ world, span, header, empty }: Props): ReactElement {
   const { coupleId, partnerName } = world;
   const memories = usePages(keepsakeApi.memories, { query: { coupleId, ...span } });
-  const today = useToday();
+  const today = useKeepsakeDay();
   return (
     <PagedList
       query={memories}

@@ -4,13 +4,13 @@ import { usePages } from "../../hooks/useRead";
 import { PagedList } from "../../shell/PagedList";
 import { PeriodCard } from "./PeriodCard";
 import { spanTitle, weekName } from "./periodWords";
-import { useToday } from "./useToday";
+import { useKeepsakeDay } from "./useKeepsakeDay";
 
 type Props = { coupleId: string | undefined; empty: ReactElement };
 
 export function Weeks({ coupleId, empty }: Props): ReactElement {
   const weeks = usePages(keepsakeApi.weeks, { query: { coupleId } });
-  const today = useToday();
+  const today = useKeepsakeDay();
   return (
     <PagedList
       query={weeks}

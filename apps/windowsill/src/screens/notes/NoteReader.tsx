@@ -6,7 +6,7 @@ import { useWorldEvents } from "../../hooks/useConnection";
 import { useWorld } from "../../hooks/useWorld";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
-import { goBack } from "../../ui/goBack";
+import { leaveScreen } from "../../ui/leaveScreen";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
 import { DeleteDialog } from "../gifts/DeleteDialog";
@@ -54,7 +54,7 @@ export function NoteReader({ id, listed }: Props): ReactElement {
           id={id}
           message="It will be removed for both of you, and from your keepsake."
           onClose={() => setDeleting(false)}
-          onDeleted={goBack}
+          onDeleted={leaveScreen}
         />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import Sprout from "lucide-react-native/icons/sprout";
 import { type ReactNode, useEffect } from "react";
 import { useSessionState } from "../../hooks/useSession";
 import { EmptyState } from "../../ui/EmptyState";
-import { goBack } from "../../ui/goBack";
+import { leaveScreen } from "../../ui/leaveScreen";
 import { Screen } from "../../ui/Screen";
 import { holdInvite } from "../arrival/heldInvite";
 
@@ -24,7 +24,7 @@ export function InviteLinkScreen(): ReactNode {
         icon={Sprout}
         title="You already have a world"
         message="Windowsill holds one world at a time, so this invite hasn’t been used."
-        action={{ label: "Back to our world", onPress: goBack }}
+        action={{ label: "Back to our world", onPress: leaveScreen }}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useAccount } from "../../hooks/useAccount";
 import { useUnsent } from "../../hooks/useUnsent";
 import { hasContent } from "../../sync/sends";
 import { EmptyState } from "../../ui/EmptyState";
-import { goBack } from "../../ui/goBack";
+import { leaveScreen } from "../../ui/leaveScreen";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
 import { TopBar } from "../../ui/TopBar";
@@ -26,7 +26,7 @@ export function UnsentScreen(): ReactElement {
           icon={Send}
           title="Nothing is waiting"
           message="What you make without a connection waits here, and goes when you’re back."
-          action={{ label: "Done", onPress: goBack }}
+          action={{ label: "Done", onPress: leaveScreen }}
         />
       )}
       {entries.map((entry) => (

@@ -3,7 +3,7 @@ import { useHome } from "../../hooks/useRead";
 import { localDayOf } from "../../lib/when";
 
 /** The couple's day, or the viewer's own while they are unpaired. */
-export function useToday(): string {
+export function useKeepsakeDay(): string {
   const { clock } = useAccount();
   return useHome().data?.ritual.day ?? localDayOf(clock.now());
 }
