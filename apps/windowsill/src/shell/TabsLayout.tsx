@@ -1,6 +1,7 @@
 import { Redirect } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
+import { badgeCount } from "../device/unseen";
 import { useAccount } from "../hooks/useAccount";
 import { useHome } from "../hooks/useRead";
 import { TabBar } from "../ui/TabBar";
@@ -10,8 +11,7 @@ export function TabsLayout(): ReactElement {
   const home = useHome().data;
   if (!coupleId) return <Redirect href="/pairing" />;
 
-  const reveals = [home?.ritual, home?.earlier].filter((ritual) => ritual?.status === "ready");
-  const news = reveals.length + (home?.notices.length ?? 0);
+  const news = home && badgeCount(home);
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" options={{ tabBarBadge: news }} />

@@ -1,6 +1,6 @@
-import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
+import { localDayOf } from "../lib/when";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
 type Props = Pick<PickerFieldProps, "label" | "hint" | "error" | "clearable"> & {
@@ -19,7 +19,7 @@ export function DateField({ value, onChange, min, max, ...field }: Props): React
       value={value ? parseISO(value) : null}
       min={min ? parseISO(min) : undefined}
       max={max ? parseISO(max) : undefined}
-      onChange={(day) => onChange(format(day, "yyyy-MM-dd"))}
+      onChange={(day) => onChange(localDayOf(day))}
       onClear={() => onChange(null)}
     />
   );

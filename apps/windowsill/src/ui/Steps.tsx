@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Gauge } from "./Gauge";
 import { radius, useTheme } from "./theme";
 
 type Props = { current: number; total: number; label?: string };
@@ -8,23 +9,14 @@ export function Steps({ current, total, label = "Progress" }: Props): ReactEleme
   const { colors } = useTheme();
   const steps = Array.from({ length: total }, (_, index) => index + 1);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={current}
-      aria-valuetext={`${current} of ${total}`}
-      style={styles.row}
-    >
+    <Gauge label={label} value={current} max={total} style={styles.row}>
       {steps.map((step) => (
         <View
           key={step}
           style={[styles.step, { backgroundColor: step <= current ? colors.wax : colors.line }]}
         />
       ))}
-    </View>
+    </Gauge>
   );
 }
 

@@ -7,6 +7,7 @@ import {
   TextWidget,
   type WidgetInfo,
 } from "react-native-android-widget";
+import { HEART_OUTLINE } from "../../ui/drawings/Heart";
 import { type Color, lightColors, radius, space } from "../../ui/theme";
 import type { Face } from "./face";
 
@@ -15,7 +16,7 @@ const { paper, softInk, wax } = lightColors as Record<Color, HexColor>;
 const CAPTION_HEIGHT = 28;
 
 const heart = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
-  <path d="M24.5 42C13 34 4.5 27 4.5 17.5C4.5 7 19 3.5 23.5 15C28 2.5 43.5 5.5 43.5 16.5C43.5 26 34 33 24.5 42Z"
+  <path d="${HEART_OUTLINE}"
     fill="${wax}" fill-opacity="0.16" stroke="${wax}" stroke-width="2.6" stroke-linejoin="round" />
 </svg>`;
 

@@ -1,6 +1,7 @@
 import type { Home } from "@windowsill/shared/home";
 import type { RitualType } from "@windowsill/shared/rituals";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { counted } from "../../lib/counted";
 import { formatDay, formatInstant, formatTime, localDayOf } from "../../lib/when";
 import type { Standing } from "../rituals/standing";
 
@@ -13,8 +14,7 @@ const invitations: Record<RitualType, string> = {
 };
 
 export function streakWords(days: number): string {
-  if (days === 0) return "A new day";
-  return days === 1 ? "1 day" : `${days} days`;
+  return days === 0 ? "A new day" : counted(days, "day");
 }
 
 function nextRitualWords(nextDayAt: string, now: Date): string {

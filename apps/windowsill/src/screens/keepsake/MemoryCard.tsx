@@ -9,6 +9,7 @@ import { Plant } from "../../ui/drawings/Plant";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { space } from "../../ui/theme";
+import { promptOf } from "../moments/momentView";
 import { PhotoPair } from "../moments/PhotoPair";
 import { Captioned } from "./Captioned";
 import { kindIcons } from "./kindIcons";
@@ -58,7 +59,7 @@ export function MemoryCard({ memory, isMatch, coupleId, partnerName }: Props): R
       return (
         <Card onPress={open(`/moments/${memory.momentId}`)}>
           <Text variant="heading" userText>
-            {memory.prompt ?? "A photo moment"}
+            {promptOf(memory)}
           </Text>
           <PhotoPair mine={memory.mine} theirs={memory.theirs} partnerName={partnerName} />
         </Card>

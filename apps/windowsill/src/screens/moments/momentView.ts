@@ -6,7 +6,7 @@ export function momentAt(moment: Moment, now: Date): Moment {
   return lapsed ? { ...moment, state: "expired", partnerPosted: false } : moment;
 }
 
-export function promptOf({ prompt }: Moment): string {
+export function promptOf({ prompt }: Pick<Moment, "prompt">): string {
   return prompt ?? "A photo moment";
 }
 

@@ -1,8 +1,8 @@
-import { shareAsync } from "expo-sharing";
 import ImageIcon from "lucide-react-native/icons/image";
 import { type ReactElement, useRef, useState } from "react";
 import { Share, StyleSheet, View } from "react-native";
 import { captureView } from "../../adapters/captureView";
+import { shareImage } from "../../adapters/shareImage";
 import { useTask } from "../../hooks/useTask";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
@@ -19,7 +19,7 @@ export function ShareInvite({ code }: { code: string }): ReactElement {
   const [previewing, setPreviewing] = useState(false);
   const asText = useTask(() => Share.share({ message: inviteMessage(code) }));
   const asPicture = useTask(async () => {
-    await shareAsync(await captureView(card), { mimeType: "image/png", UTI: "public.png" });
+    await shareImage({ uri: await captureView(card), type: "image/png" });
   });
 
   return (

@@ -6,6 +6,6 @@ export function underMonths(rituals: RitualSummary[]): (string | RitualSummary)[
   return rituals.flatMap((ritual, place) => {
     const { day } = ritual;
     const sameMonth = rituals[place - 1]?.day.startsWith(day.slice(0, 7));
-    return sameMonth ? [ritual] : [`${formatDay(day, "month")} ${day.slice(0, 4)}`, ritual];
+    return sameMonth ? [ritual] : [formatDay(day, "monthYear"), ritual];
   });
 }

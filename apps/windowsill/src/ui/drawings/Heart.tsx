@@ -5,6 +5,9 @@ import { useTheme } from "../theme";
 
 type Props = { size?: number; color?: string };
 
+export const HEART_OUTLINE =
+  "M24.5 42C13 34 4.5 27 4.5 17.5C4.5 7 19 3.5 23.5 15C28 2.5 43.5 5.5 43.5 16.5C43.5 26 34 33 24.5 42Z";
+
 export function Heart({ size = 48, color }: Props): ReactElement {
   const { colors } = useTheme();
   const ink = color ?? colors.wax;
@@ -18,12 +21,7 @@ export function Heart({ size = 48, color }: Props): ReactElement {
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <Path
-          d="M24.5 42C13 34 4.5 27 4.5 17.5C4.5 7 19 3.5 23.5 15C28 2.5 43.5 5.5 43.5 16.5C43.5 26 34 33 24.5 42Z"
-          fill={ink}
-          fillOpacity={0.16}
-          strokeWidth={2.6}
-        />
+        <Path d={HEART_OUTLINE} fill={ink} fillOpacity={0.16} strokeWidth={2.6} />
         <Path d="M10.5 18Q10.5 13.5 14.5 13" fill="none" strokeWidth={2} />
       </Svg>
     </View>
