@@ -51,8 +51,10 @@ const pickerPermissions = {
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   // Relative to the project being built, which may be one that extends this config.
-  const local = (file: string) => `./${path.relative(projectRoot, path.resolve(__dirname, file))}`;
-  const ifFirebase = (file: string) => (firebase.configured ? local(file) : undefined);
+  const local = (file: string): string =>
+    `./${path.relative(projectRoot, path.resolve(__dirname, file))}`;
+  const ifFirebase = (file: string): string | undefined =>
+    firebase.configured ? local(file) : undefined;
 
   return {
     name: "Windowsill",

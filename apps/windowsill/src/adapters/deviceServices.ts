@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import type { Client } from "../api/client";
 import { refreshInBackground } from "../device/backgroundRefresh";
 import type { CrashReporter } from "../ports/crashes";
 import type { DeviceServices } from "../ports/device";
@@ -20,8 +21,9 @@ export function startDeviceServices(apiUrl: string): DeviceServices {
   const crashes = startCrashReports();
   const notifier = startNotifier();
   const widget = startWidget(apiUrl);
-  const clientFor = (token: string) => headlessClient(apiUrl, token);
-  const refresh = () => refreshInBackground({ vault: tokenVault, clientFor, notifier, widget });
+  const clientFor = (token: string): Client => headlessClient(apiUrl, token);
+  const refresh = (): Promise<void> =>
+    refreshInBackground({ vault: tokenVault, clientFor, notifier, widget });
   runPeriodically(refresh).catch((error: unknown) => crashes?.report(error));
   return { notifier, widget, crashes };
 }

@@ -21,7 +21,7 @@ export function usePush(): void {
 
   useEffect(() => {
     if (!push || !granted) return;
-    const register = () => void quietly(storePushToken(push, account.client));
+    const register = (): void => void quietly(storePushToken(push, account.client));
     register();
     // Again on each connection, since the yes may have come while offline.
     return account.socket.subscribe(({ type }) => type === "ready" && register());

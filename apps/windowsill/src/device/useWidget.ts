@@ -17,7 +17,7 @@ export function useWidget(): void {
   useEffect(() => {
     if (!widget) return;
     const keeper = keepWidget(widget, account.client, ownerKey(account));
-    const refresh = () => void quietly(keeper.refresh());
+    const refresh = (): void => void quietly(keeper.refresh());
     const stops = [
       keeper.stop,
       account.socket.subscribe(({ type }) => unrelated.includes(type) || refresh()),

@@ -8,7 +8,7 @@ export function useNow(everyMs = 30_000): Date {
   const [now, setNow] = useState(clock.now);
 
   useEffect(() => {
-    const tick = () => setNow(clock.now());
+    const tick = (): void => setNow(clock.now());
     const timer = setInterval(tick, everyMs);
     const unsubscribe = clock.store.subscribe(tick);
     const appState = AppState.addEventListener("change", tick);

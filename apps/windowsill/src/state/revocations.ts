@@ -13,7 +13,7 @@ interface Revocations {
 
 export function createRevocations({ apiUrl, transport }: Platform, vault: TokenVault): Revocations {
   const inTurn = createTurns();
-  const waiting = async () => (await vault.read())?.split(" ") ?? [];
+  const waiting = async (): Promise<string[]> => (await vault.read())?.split(" ") ?? [];
 
   function update(change: (tokens: string[]) => string[]): Promise<void> {
     return inTurn(async () => {

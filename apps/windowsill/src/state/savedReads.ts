@@ -1,4 +1,4 @@
-import type { DehydratedState } from "@tanstack/react-query";
+import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { wholeApi } from "@windowsill/shared/api";
 import { homeApi } from "@windowsill/shared/home";
@@ -19,7 +19,7 @@ const replySchemas = new Map<unknown, z.ZodType | undefined>(
     .map(({ path, response }) => [path, response]),
 );
 
-const pagesOf = (page: z.ZodType) =>
+const pagesOf = (page: z.ZodType): z.ZodType<InfiniteData<unknown>> =>
   z.object({ pages: z.array(page), pageParams: z.array(z.string().nullable()) });
 const anyPages = pagesOf(z.unknown());
 

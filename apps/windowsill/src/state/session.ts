@@ -33,7 +33,7 @@ export function createSession(
 ): Session {
   const { apiUrl, transport, storage, report } = platform;
   const store = createStore<SessionState>(() => ({ status: "starting" }));
-  const show = (state: SessionState) => store.setState(state, true);
+  const show = (state: SessionState): void => store.setState(state, true);
   const inTurn = createTurns();
   const revocations = createRevocations(platform, revocationVault);
 

@@ -54,7 +54,8 @@ export async function openOutboxStore(
     deliveries: {},
     cleared: 0,
   }));
-  const find = (key: string) => store.getState().entries.find((entry) => entry.key === key);
+  const find = (key: string): StoredEntry | undefined =>
+    store.getState().entries.find((entry) => entry.key === key);
 
   async function add(key: string, kind: SendKind, { id, body, image }: Content): Promise<void> {
     const order = Math.max(0, ...store.getState().entries.map((entry) => entry.order)) + 1;

@@ -35,7 +35,7 @@ export function FormSheet({
     confirm: { label: "Discard", onPress: onClose },
   };
   const question = asking && { discard, removal }[asking];
-  const resume = () => setAsking(undefined);
+  const resume = (): void => setAsking(undefined);
 
   if (question) {
     const answers = (

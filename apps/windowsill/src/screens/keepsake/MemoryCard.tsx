@@ -47,7 +47,7 @@ function MilestoneMemory({ title }: { title: string }): ReactElement {
 }
 
 export function MemoryCard({ memory, isMatch, coupleId, partnerName }: Props): ReactElement {
-  const open = (pathname: string) => () => router.push({ pathname, params: { coupleId } });
+  const open = (pathname: string) => (): void => router.push({ pathname, params: { coupleId } });
   switch (memory.kind) {
     case "ritual":
       return (

@@ -14,7 +14,7 @@ import { daysOfWorld, type PastWorld } from "./pastWorld";
 /** The ways to all that a closed world holds besides its memories. */
 export function OldWorldContents({ world }: { world: PastWorld }): ReactElement {
   const [showsDates, setShowsDates] = useState(false);
-  const open = (pathname: string) => () =>
+  const open = (pathname: string) => (): void =>
     router.push({ pathname, params: { coupleId: world.id } });
   const ways = [
     { label: "Rituals", icon: kindIcons.ritual, onPress: open("/rituals") },

@@ -12,7 +12,7 @@ export type QuickTime = { name: string; at: Date };
 
 /** The one-tap times, by the writer's own day. */
 export function quickTimes(now: Date): QuickTime[] {
-  const at = (hour: number, days = 0) => setHours(startOfDay(add(now, { days })), hour);
+  const at = (hour: number, days = 0): Date => setHours(startOfDay(add(now, { days })), hour);
   const hour = now.getHours();
   return [
     { name: "In an hour", at: add(now, { hours: 1 }) },

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View, type ViewStyle } from "react-native";
 import { Heart } from "../../ui/drawings/Heart";
 import { during, ease, useMotionValue } from "../../ui/motion";
 import { Text } from "../../ui/Text";
@@ -25,7 +25,10 @@ export function Glow({ emoji, sentId }: Props): ReactElement {
     ease(beat, 1, { duration: 800 }).start();
   }, [beat, sentId]);
 
-  const disc = (share: number) => [styles.disc, { width: size * share, height: size * share }];
+  const disc = (share: number): ViewStyle[] => [
+    styles.disc,
+    { width: size * share, height: size * share },
+  ];
   const transform = [{ scale: during(beat, [0, 0.5, 1], [1, swell, 1]) }];
   return (
     <Animated.View aria-hidden style={[styles.glow, { width: size, height: size, transform }]}>

@@ -17,7 +17,7 @@ export function Unavailable({ id, query }: { id: string; query: UseQueryResult }
   const [sealed, setSealed] = useState(false);
   if (!sealed && codeOf(query.error) === "sealed") setSealed(true);
 
-  const toRitual = () => router.replace(routeTo({ id, state: "half" }, coupleId));
+  const toRitual = (): void => router.replace(routeTo({ id, state: "half" }, coupleId));
   const why = readOnly
     ? "This world closed before it opened."
     : "It opens once you have both played.";

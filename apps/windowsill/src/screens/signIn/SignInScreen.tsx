@@ -8,7 +8,7 @@ export function SignInScreen(): ReactElement {
   const [step, setStep] = useState<"welcome" | "code" | "password">("welcome");
   const [email, setEmail] = useState("");
 
-  const onBack = () => setStep("welcome");
+  const onBack = (): void => setStep("welcome");
   const address = { email, onEmail: setEmail, onCodeSent: () => setStep("code") };
   if (step === "code") return <CodeStep email={email.trim()} onBack={onBack} />;
   if (step === "password") return <PasswordStep {...address} onBack={onBack} />;

@@ -15,7 +15,8 @@ export function UnsentNotice(): ReactNode {
   const { outbox, coupleId } = useAccount();
   const cleared = useStore(outbox.store, (state) => state.cleared);
   const entries = useUnsent().filter(hasContent);
-  const count = (status: EntryStatus) => entries.filter((entry) => entry.status === status).length;
+  const count = (status: EntryStatus): number =>
+    entries.filter((entry) => entry.status === status).length;
   const waiting = count("waiting");
   const stopped = useUnsentCount() - waiting - count("sending");
   const action = { label: "Have a look", onPress: () => router.push("/unsent") };
