@@ -30,6 +30,24 @@ test("a note opens by the server's clock, and enters the keepsake when its recip
   expect((await ben.home()).notices).toEqual([]);
 });
 
+test("the badge of a due note moves on to the next one, until all are opened", async () => {
+  const { ana, ben } = await server.couple();
+  const ids = [];
+  for (const hour of [15, 13, 14])
+    ids.push((await write(ana, `2027-03-01T${hour}:00:00Z`)).data.id);
+  server.advance({ hours: 4 });
+  const flagged = async () =>
+    (await ben.home()).notices.find(({ kind }) => kind === "note_due")?.id;
+
+  expect(await flagged()).toBe(ids[1]);
+  await ben.post(`/notes/${ids[1]}/open`);
+  expect(await flagged()).toBe(ids[2]);
+  await ana.delete(`/notes/${ids[2]}`);
+  expect(await flagged()).toBe(ids[0]);
+  await ben.post(`/notes/${ids[0]}/open`);
+  expect((await ben.home()).notices).toEqual([]);
+});
+
 test("the open time must be in the future, unless it passed while the note was queued", async () => {
   const { ana } = await server.couple();
   server.advance({ hours: 2 });

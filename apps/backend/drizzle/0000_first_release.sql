@@ -5,7 +5,6 @@ CREATE TYPE "public"."ritual_state" AS ENUM('open', 'half', 'revealed');--> stat
 CREATE TYPE "public"."ritual_type" AS ENUM('picks', 'wyr', 'question');--> statement-breakpoint
 CREATE TYPE "public"."action_kind" AS ENUM('answer', 'doodle', 'photo', 'tap', 'nudge', 'note');--> statement-breakpoint
 CREATE TYPE "public"."couple_status" AS ENUM('pending', 'active', 'dissolved');--> statement-breakpoint
-CREATE TYPE "public"."notice_kind" AS ENUM('doodle', 'nudge', 'note', 'note_due', 'moment', 'bloom');--> statement-breakpoint
 CREATE TABLE "one_time_secrets" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -191,18 +190,8 @@ CREATE TABLE "members" (
 	"current" boolean DEFAULT true NOT NULL,
 	"display_name" text NOT NULL,
 	"timezone" text NOT NULL,
+	"notices" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	CONSTRAINT "members_couple_id_seat_pk" PRIMARY KEY("couple_id","seat")
-);
---> statement-breakpoint
-CREATE TABLE "notices" (
-	"couple_id" uuid NOT NULL,
-	"seat" text NOT NULL,
-	"kind" "notice_kind" NOT NULL,
-	"at" timestamp (3) with time zone NOT NULL,
-	"until" timestamp (3) with time zone,
-	"ref_id" uuid NOT NULL,
-	"detail" text,
-	CONSTRAINT "notices_couple_id_seat_kind_at_ref_id_pk" PRIMARY KEY("couple_id","seat","kind","at","ref_id")
 );
 --> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -227,7 +216,6 @@ ALTER TABLE "rituals" ADD CONSTRAINT "rituals_couple_id_couples_id_fk" FOREIGN K
 ALTER TABLE "actions" ADD CONSTRAINT "actions_couple_id_couples_id_fk" FOREIGN KEY ("couple_id") REFERENCES "public"."couples"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_couple_id_couples_id_fk" FOREIGN KEY ("couple_id") REFERENCES "public"."couples"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "notices" ADD CONSTRAINT "notices_couple_id_couples_id_fk" FOREIGN KEY ("couple_id") REFERENCES "public"."couples"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "receipts_created_at_index" ON "receipts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "doodles_couple_id_created_at_id_index" ON "doodles" USING btree ("couple_id","created_at","id");--> statement-breakpoint

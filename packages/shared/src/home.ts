@@ -36,7 +36,7 @@ const homeSchema = z.object({
     .nullable()
     .describe("One earlier ritual: ready to open, else played by the partner, else unplayed"),
   doodle: imageSchema.extend({ id: idSchema, createdAt: instantSchema }).nullable(),
-  notices: z.array(noticeSchema).describe("The newest unseen thing of each kind"),
+  notices: z.array(noticeSchema).describe("What is unseen, one of each kind at most"),
 });
 export type Home = z.infer<typeof homeSchema>;
 
@@ -52,7 +52,7 @@ export const homeApi = {
   dismiss: {
     method: "POST",
     path: "/notices/seen",
-    summary: "Dismiss a notice, with the older ones of its kind",
+    summary: "Dismiss a notice",
     queueable: true,
     body: noticeSchema.pick({ kind: true, id: true }),
   },

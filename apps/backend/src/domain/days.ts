@@ -8,8 +8,17 @@ function utcDay(ms: number): string {
   return new Date(ms).toISOString().slice(0, 10);
 }
 
+// Asking Intl is slow, and a zone's offset changes only on a quarter of an hour.
+const QUARTER_MS = 900_000;
+const MOST_OFFSETS_KEPT = 10_000;
+const offsets = new Map<string, number>();
+
 function offsetMs(zone: string, ms: number): number {
-  return tzOffset(zone, new Date(ms)) * 60_000;
+  const key = `${zone} ${Math.floor(ms / QUARTER_MS)}`;
+  const offset = offsets.get(key) ?? tzOffset(zone, new Date(ms)) * 60_000;
+  if (offsets.size >= MOST_OFFSETS_KEPT) offsets.clear();
+  offsets.set(key, offset);
+  return offset;
 }
 
 export function addDays(day: string, count: number): string {

@@ -69,7 +69,7 @@ async function bloom(change: Change, generation: number): Promise<void> {
   await tx.update(couples).set({ plantedOn: today }).where(eq(couples.id, coupleId));
   await remember(tx, { coupleId, kind: "bloom", refId, day: today });
   for (const seat of seats) {
-    await leaveNotice(change, { seat, kind: "bloom", refId, detail: String(generation) });
+    await leaveNotice(change, { seat, kind: "bloom", id: refId, detail: String(generation) });
   }
 }
 

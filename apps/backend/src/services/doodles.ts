@@ -10,7 +10,7 @@ import { withWorld, worldToList } from "./access";
 import { recordAction } from "./actions";
 import { alertPartner, announce, changeWorld } from "./change";
 import { readFile, receiveWithFile, removeFiles } from "./files";
-import { leaveNotice, withdrawNotices } from "./notices";
+import { leaveNotice, withdrawNotice } from "./notices";
 import { destinationOf, type Send } from "./sends";
 import type { Visit } from "./visit";
 
@@ -55,7 +55,7 @@ export async function sendDoodle(send: Send, upload: () => Promise<Buffer>): Pro
     const doodle = { id, coupleId, userId: send.userId, createdAt: send.now };
     await Promise.all([
       insertDoodle(delivery.tx, doodle),
-      leaveNotice(delivery, { kind: "doodle", refId: id }),
+      leaveNotice(delivery, { kind: "doodle", id }),
       recordAction(delivery, "doodle"),
     ]);
     announce(delivery, { type: "doodle_confirmed", doodleId: id });
@@ -85,7 +85,7 @@ export async function removeDoodle(visit: Visit, id: string): Promise<void> {
   const [doodle, world] = await withWorld(visit, await findDoodle(visit.deps.db, { id }));
   if (doodle.userId !== visit.userId) throw new Refusal("not_yours");
   await changeWorld(visit, world, async (change) => {
-    await Promise.all([deleteDoodle(change.tx, { id }), withdrawNotices(change, id)]);
+    await Promise.all([deleteDoodle(change.tx, { id }), withdrawNotice(change, "doodle", id)]);
     announce(change, { type: "doodle_deleted", doodleId: id });
   });
   await removeFiles(visit.deps, [id]);

@@ -5,6 +5,7 @@ import type { Dependencies } from "../dependencies";
 import { coupleDay } from "../domain/calendar";
 import { addDays, startOfDay } from "../domain/days";
 import { plantAt } from "../domain/growth";
+import { noticesShowing } from "../domain/notices";
 import { summariseRitual } from "../domain/ritualSeal";
 import { streakOn } from "../domain/streak";
 import { Refusal } from "../lib/refusal";
@@ -18,7 +19,7 @@ async function readHomeOn(
 ): Promise<Home> {
   const [row] = await selectHome(deps.db, request);
   if (!row) throw new Refusal("signed_out");
-  const { member, partner, couple, ritual, earlier, doodle, notices } = row;
+  const { member, partner, couple, ritual, earlier, doodle } = row;
   if (!member || !partner || !couple) throw new Refusal("no_world");
 
   const today = request.day ?? coupleDay(couple, request.now);
@@ -27,9 +28,10 @@ async function readHomeOn(
     await catchUp(deps, couple.id, request.now);
     return readHomeOn(deps, { ...request, day: today });
   }
+  const now = request.now.toISOString();
   return {
     coupleId: couple.id,
-    now: request.now.toISOString(),
+    now,
     nextDayAt: startOfDay(couple.timezone, addDays(today, 1)).toISOString(),
     timezone: couple.timezone,
     myName: member.name,
@@ -39,7 +41,7 @@ async function readHomeOn(
     ritual: summariseRitual(ritual, member.seat),
     earlier: earlier && summariseRitual(earlier, member.seat),
     doodle: doodle && { ...doodle, imageUrl: pathTo(doodlesApi.image, doodle.id) },
-    notices: notices ?? [],
+    notices: noticesShowing(member.notices, now),
   };
 }
 

@@ -1,11 +1,10 @@
-import type { Home, Notice } from "@windowsill/shared/home";
-import { noticeKinds } from "@windowsill/shared/home";
+import type { Home } from "@windowsill/shared/home";
 import { eq, type SQL, sql } from "drizzle-orm";
 import { prepared, type Slots } from "../db/prepared";
 import { sessions } from "../db/schema/accounts";
 import { doodles } from "../db/schema/gifts";
 import { rituals } from "../db/schema/rituals";
-import { couples, members, notices } from "../db/schema/worlds";
+import { couples, members } from "../db/schema/worlds";
 import type { RitualHeading } from "../domain/ritualSeal";
 import { headingColumns } from "./ritualStore";
 import { joins, partners, worldColumns } from "./visit";
@@ -36,29 +35,16 @@ export const latestDoodle = sql<Omit<NonNullable<Home["doodle"]>, "imageUrl"> | 
   where ${doodles.userId} = ${partners.userId} and ${doodles.coupleId} = ${couples.id}
   order by ${doodles.createdAt} desc limit 1)`;
 
-function newestNotices(now: SQL): SQL<Notice[] | null> {
-  return sql`(
-    select json_agg(newest)
-    from unnest(${sql.raw(`'{${noticeKinds}}'`)}::notice_kind[]) wanted, lateral (
-      select ${notices.kind}, ${notices.refId} as id, ${notices.at}, ${notices.detail}
-      from ${notices}
-      where ${notices.coupleId} = ${couples.id} and ${notices.seat} = ${members.seat}
-        and ${notices.kind} = wanted and ${notices.at} <= ${now}
-        and (${notices.until} is null or ${notices.until} > ${now})
-      order by ${notices.at} desc limit 1
-    ) newest)`;
-}
-
 /**
  * The sign-in and all of Home in one statement, because a round trip costs more than any of its
  * parts. With no `day`, it reads the last day that has a ritual.
  */
 export const selectHome = prepared(
-  (db, slots: Slots<{ tokenHash: string; now: Date; day: string | null }>) => {
+  (db, slots: Slots<{ tokenHash: string; day: string | null }>) => {
     const day = sql`coalesce(${slots.day}, ${couples.filledThrough})`;
     return db
       .select({
-        member: worldColumns.member,
+        member: { seat: members.seat, name: members.displayName, notices: members.notices },
         partner: { name: partners.displayName, timezone: partners.timezone },
         couple: {
           ...worldColumns.couple,
@@ -71,7 +57,6 @@ export const selectHome = prepared(
         ritual: ritualOn(day),
         earlier: ritualBefore(day),
         doodle: latestDoodle,
-        notices: newestNotices(slots.now),
       })
       .from(sessions)
       .leftJoin(members, joins.member)

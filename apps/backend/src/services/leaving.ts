@@ -4,7 +4,7 @@ import { prepared, type Slots } from "../db/prepared";
 import { sessions } from "../db/schema/accounts";
 import { moments } from "../db/schema/gifts";
 import { rituals } from "../db/schema/rituals";
-import { type Couple, couples, members, notices } from "../db/schema/worlds";
+import { type Couple, couples, members } from "../db/schema/worlds";
 import { Refusal } from "../lib/refusal";
 import { lockCouple } from "./coupleLock";
 import { fillDueDays } from "./dueDays";
@@ -16,7 +16,7 @@ const dissolve = prepared((db, { id, now }: Slots<{ id: string; now: Date }>) =>
   const both = db.select({ id: members.userId }).from(members).where(eq(members.coupleId, id));
   const unopened = and(isNotNull(rituals.awaiting), eq(rituals.state, "revealed"));
   const steps = {
-    unseat: db.update(members).set({ current: false }).where(eq(members.coupleId, id)),
+    unseat: db.update(members).set({ current: false, notices: {} }).where(eq(members.coupleId, id)),
     end_moment: db
       .update(moments)
       .set({ state: "expired" })
@@ -25,7 +25,6 @@ const dissolve = prepared((db, { id, now }: Slots<{ id: string; now: Date }>) =>
       .update(rituals)
       .set({ awaiting: null })
       .where(and(eq(rituals.coupleId, id), unopened)),
-    clear_badges: db.delete(notices).where(eq(notices.coupleId, id)),
     end_widgets: db
       .update(sessions)
       .set({ widgetTokenHash: null })

@@ -83,7 +83,7 @@ export function startMoment(send: Send, prompt: string): Promise<{ id: string }>
         startedAt: now,
         expiresAt,
       }),
-      leaveNotice(delivery, { kind: "moment", refId: id, detail: "open", until: expiresAt }),
+      leaveNotice(delivery, { kind: "moment", id, detail: "open", until: expiresAt }),
     ]);
     announce(delivery, { type: "moment_started", momentId: id });
     alertPartner(delivery, "moment", id);

@@ -5,12 +5,13 @@ import { addYears } from "date-fns/addYears";
 import { and, eq, isNull } from "drizzle-orm";
 import { prepared, preparedInsert, type Slots } from "../db/prepared";
 import { notes } from "../db/schema/gifts";
-import { viewNote } from "../domain/noteSeal";
+import { type StoredNote, viewNote } from "../domain/noteSeal";
+import { otherSeat } from "../domain/seats";
 import { Refusal } from "../lib/refusal";
 import { withWorld } from "./access";
 import { recordAction } from "./actions";
-import { alertPartner, announce, changeWorld } from "./change";
-import { leaveNotice, withdrawNotices } from "./notices";
+import { alertPartner, announce, type Change, changeWorld } from "./change";
+import { leaveNotice, withdrawNotice } from "./notices";
 import { forget, remember } from "./remember";
 import { receive, type Send } from "./sends";
 import type { Visit } from "./visit";
@@ -44,6 +45,29 @@ const deleteNote = prepared((db, { id }: Slots<{ id: string }>) =>
   db.delete(notes).where(eq(notes.id, id)),
 );
 
+const findNextDue = prepared(
+  (db, { coupleId, authorId }: Slots<{ coupleId: string; authorId: string }>) =>
+    db
+      .select({ id: notes.id, at: notes.openAt })
+      .from(notes)
+      .where(and(eq(notes.coupleId, coupleId), eq(notes.userId, authorId), isNull(notes.openedAt)))
+      .orderBy(notes.openAt)
+      .limit(1),
+);
+
+/** Sets the recipient's badge for the time at which this author's next unopened note is due. */
+async function flagNextDue(change: Change, authorId: string): Promise<void> {
+  const { tx, world, userId } = change;
+  const [next] = await findNextDue(tx, { coupleId: world.id, authorId });
+  const seat = authorId === userId ? otherSeat(world.seat) : world.seat;
+  if (next) await leaveNotice(change, { kind: "note_due", seat, ...next });
+}
+
+async function clearBadgesOf(change: Change, { id, userId }: StoredNote): Promise<void> {
+  await Promise.all([withdrawNotice(change, "note", id), withdrawNotice(change, "note_due", id)]);
+  await flagNextDue(change, userId);
+}
+
 function refuseUnlessFuture(openAt: Date, { now, envelope }: Send): void {
   const secondsAgo = envelope.waitedSeconds && envelope.waitedSeconds + TRANSIT_SECONDS;
   if (+openAt <= +now - secondsAgo * 1000) {
@@ -65,10 +89,10 @@ export function sendNote(
     refuseUnlessFuture(openAt, send);
     await Promise.all([
       insertNote(tx, { id, coupleId: world.id, userId, body: note.body, openAt, createdAt: now }),
-      leaveNotice(delivery, { kind: "note", refId: id }),
-      leaveNotice(delivery, { kind: "note_due", refId: id, at: openAt }),
+      leaveNotice(delivery, { kind: "note", id }),
       recordAction(delivery, "note"),
     ]);
+    await flagNextDue(delivery, userId);
     announce(delivery, { type: "note_sealed", noteId: id });
     alertPartner(delivery, "note", id);
     return { id };
@@ -87,7 +111,7 @@ export async function openNote(visit: Visit, id: string): Promise<Note> {
     if (!firstOpening) return;
     await Promise.all([
       remember(change.tx, { coupleId: world.id, kind: "note", refId: id, day: world.today }),
-      withdrawNotices(change, id),
+      clearBadgesOf(change, stored),
     ]);
   });
   return viewNote({ ...stored, openedAt: now }, world, now);
@@ -98,11 +122,8 @@ export async function removeNote(visit: Visit, id: string): Promise<void> {
   if (note.userId !== visit.userId) throw new Refusal("not_yours");
   await changeWorld(visit, world, async (change) => {
     const { tx } = change;
-    await Promise.all([
-      deleteNote(tx, { id }),
-      forget(tx, { refId: id }),
-      withdrawNotices(change, id),
-    ]);
+    await Promise.all([deleteNote(tx, { id }), forget(tx, { refId: id })]);
+    await clearBadgesOf(change, note);
     announce(change, { type: "note_deleted", noteId: id });
   });
 }

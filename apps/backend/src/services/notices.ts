@@ -1,67 +1,61 @@
 import type { Notice, NoticeKind } from "@windowsill/shared/home";
-import { and, eq, lte } from "drizzle-orm";
-import { prepared, preparedInsert, type Slots } from "../db/prepared";
-import { notices } from "../db/schema/worlds";
-import { otherSeat, type Seat } from "../domain/seats";
+import { and, eq, sql } from "drizzle-orm";
+import { prepared, type Slots } from "../db/prepared";
+import { members } from "../db/schema/worlds";
+import type { NoticeBoard } from "../domain/notices";
+import { otherSeat, type Seat, seats } from "../domain/seats";
 import type { Change } from "./change";
 import { receive, type Send } from "./sends";
 
-type Reference = { coupleId: string; refId: string };
+type About = Pick<Notice, "kind" | "id">;
 
-interface NewNotice {
-  kind: NoticeKind;
-  refId: string;
+interface NewNotice extends About {
   seat?: Seat;
   at?: Date;
-  until?: Date | null;
+  until?: Date;
   detail?: string | null;
 }
 
-const insertNotice = preparedInsert(notices, [
-  "coupleId",
-  "seat",
-  "kind",
-  "refId",
-  "at",
-  "until",
-  "detail",
-]);
-
-const deleteAbout = prepared((db, { coupleId, refId }: Slots<Reference>) =>
-  db.delete(notices).where(and(eq(notices.coupleId, coupleId), eq(notices.refId, refId))),
+const pin = prepared(
+  (db, { coupleId, seat, board }: Slots<{ coupleId: string; seat: Seat; board: NoticeBoard }>) =>
+    db
+      .update(members)
+      .set({ notices: sql`${members.notices} || ${board}` })
+      .where(and(eq(members.coupleId, coupleId), eq(members.seat, seat))),
 );
 
-const deleteUpTo = prepared((db, slots: Slots<Reference & { seat: Seat; kind: NoticeKind }>) => {
-  const sameKind = and(
-    eq(notices.coupleId, slots.coupleId),
-    eq(notices.seat, slots.seat),
-    eq(notices.kind, slots.kind),
-  );
-  const dismissedAt = db
-    .select({ at: notices.at })
-    .from(notices)
-    .where(and(sameKind, eq(notices.refId, slots.refId)))
-    .orderBy(notices.at)
-    .limit(1);
-  return db.delete(notices).where(and(sameKind, lte(notices.at, dismissedAt)));
-});
+const unpin = prepared(
+  (db, { coupleId, from, kind, id }: Slots<About & { coupleId: string; from: readonly Seat[] }>) =>
+    db
+      .update(members)
+      .set({ notices: sql`${members.notices} - ${kind}::text` })
+      .where(
+        and(
+          eq(members.coupleId, coupleId),
+          sql`${members.seat} = any(${from})`,
+          sql`${members.notices} -> ${kind}::text ->> 'id' = ${id}`,
+        ),
+      ),
+);
 
 /** Puts a badge on Home: the partner's, from now on, unless the notice says otherwise. */
 export async function leaveNotice({ tx, world, now }: Change, notice: NewNotice): Promise<void> {
-  const usual = { seat: otherSeat(world.seat), at: now, until: null, detail: null };
-  await insertNotice(tx, { coupleId: world.id, ...usual, ...notice });
+  const { kind, id, seat = otherSeat(world.seat), at = now, until, detail = null } = notice;
+  const board = { [kind]: { id, at: at.toISOString(), until: until?.toISOString(), detail } };
+  await pin(tx, { coupleId: world.id, seat, board });
 }
 
-/** Takes back both partners' notices about something. */
-export async function withdrawNotices({ tx, world }: Change, refId: string): Promise<void> {
-  await deleteAbout(tx, { coupleId: world.id, refId });
-}
-
-export function dismissNotice(
-  send: Send,
-  { kind, id }: Pick<Notice, "kind" | "id">,
+/** Takes a notice back from whoever has it. */
+export async function withdrawNotice(
+  { tx, world }: Change,
+  kind: NoticeKind,
+  id: string,
 ): Promise<void> {
+  await unpin(tx, { coupleId: world.id, from: seats, kind, id });
+}
+
+export function dismissNotice(send: Send, about: About): Promise<void> {
   return receive(send, async ({ tx, world }) => {
-    await deleteUpTo(tx, { coupleId: world.id, seat: world.seat, kind, refId: id });
+    await unpin(tx, { coupleId: world.id, from: [world.seat], ...about });
   });
 }

@@ -42,7 +42,7 @@ export function sendNudge(send: Send, emoji: string | null): Promise<{ id: strin
     const id = randomUUID();
     await Promise.all([
       insertNudge(tx, { id, ...sender, emoji, createdAt: now }),
-      leaveNotice(delivery, { kind: "nudge", refId: id, detail: emoji }),
+      leaveNotice(delivery, { kind: "nudge", id, detail: emoji }),
       recordAction(delivery, "nudge"),
     ]);
     announce(delivery, { type: "nudge_sent", nudgeId: id }, "partner only");

@@ -12,7 +12,7 @@ import { alertPartner, announce, type Change, changeWorld } from "./change";
 import { readFile, receiveWithFile, removeFiles } from "./files";
 import { findMoment, setMomentState } from "./momentStore";
 import { readMoment } from "./moments";
-import { leaveNotice, withdrawNotices } from "./notices";
+import { leaveNotice, withdrawNotice } from "./notices";
 import { forget, remember } from "./remember";
 import { destinationOf, type Send } from "./sends";
 import type { Visit } from "./visit";
@@ -34,14 +34,14 @@ async function reveal(change: Change, id: string): Promise<void> {
   await Promise.all([
     setMomentState(tx, { id, state: "revealed" }),
     remember(tx, { coupleId: world.id, kind: "photo", refId: id, day: world.today }),
-    leaveNotice(change, { kind: "moment", refId: id, detail: "revealed" }),
+    leaveNotice(change, { kind: "moment", id, detail: "revealed" }),
   ]);
   announce(change, { type: "moment_revealed", momentId: id });
   alertPartner(change, "moment_revealed", id);
 }
 
 async function awaitPartner(change: Change, { id, expiresAt }: StoredMoment): Promise<void> {
-  await leaveNotice(change, { kind: "moment", refId: id, detail: "open", until: expiresAt });
+  await leaveNotice(change, { kind: "moment", id, detail: "open", until: expiresAt });
   announce(change, { type: "moment_changed", momentId: id });
 }
 
@@ -60,7 +60,7 @@ export async function postPhoto(
 
     await Promise.all([
       insertPhoto(delivery.tx, { id, momentId, coupleId, userId, createdAt: now }),
-      withdrawNotices(delivery, momentId),
+      withdrawNotice(delivery, "moment", momentId),
       recordAction(delivery, "photo"),
     ]);
     await (partnerPosted ? reveal(delivery, momentId) : awaitPartner(delivery, stored));
@@ -86,7 +86,7 @@ export async function removePhoto(visit: Visit, momentId: string): Promise<void>
     if (!mine) throw new Refusal("not_found");
 
     await tx.delete(photos).where(eq(photos.id, mine.id));
-    await withdrawNotices(change, momentId);
+    await withdrawNotice(change, "moment", momentId);
     if (moment.state === "open") await setMomentState(tx, { id: momentId, state: "expired" });
     if (moment.photos.length === 1) await forget(tx, { refId: momentId });
     announce(change, { type: "moment_changed", momentId });

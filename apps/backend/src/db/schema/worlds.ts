@@ -1,4 +1,3 @@
-import { noticeKinds } from "@windowsill/shared/home";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -15,6 +14,7 @@ import {
 } from "drizzle-orm/pg-core";
 import type { ZoneChange } from "../../domain/calendar";
 import { actionKinds } from "../../domain/growth";
+import type { NoticeBoard } from "../../domain/notices";
 import { seats } from "../../domain/seats";
 import { cascade, instant } from "../columns";
 import { ofUser } from "./accounts";
@@ -62,6 +62,8 @@ export const members = pgTable(
     current: boolean().notNull().default(true),
     displayName: text().notNull(),
     timezone: text().notNull(),
+    /** What they have yet to look at. It is here because Home reads this row anyway. */
+    notices: jsonb().$type<NoticeBoard>().notNull().default({}),
   },
   (table) => [
     primaryKey({ columns: [table.coupleId, table.seat] }),
@@ -85,24 +87,4 @@ export const actions = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.coupleId, table.day, table.point] })],
-);
-
-export const noticeKind = pgEnum("notice_kind", noticeKinds);
-
-/** What the person in `seat` has yet to look at. A row is deleted once they have. */
-export const notices = pgTable(
-  "notices",
-  {
-    ...ofCouple,
-    seat: text({ enum: seats }).notNull(),
-    kind: noticeKind().notNull(),
-    /** The notice shows from `at` until it is dismissed, or `until` if that comes first. */
-    at: instant().notNull(),
-    until: instant(),
-    refId: uuid().notNull(),
-    detail: text(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.coupleId, table.seat, table.kind, table.at, table.refId] }),
-  ],
 );
