@@ -18,7 +18,7 @@ export function useWorld(id?: string): World {
   const coupleId = id ?? params.coupleId;
 
   if (!coupleId || coupleId === present) {
-    const partnerName = home?.partner.name ?? "Your partner";
+    const partnerName = home?.partner.name ?? "your partner";
     return { coupleId: undefined, readOnly: present === null, partnerName };
   }
   const closed = pastWorlds.find((world) => world.id === coupleId);

@@ -22,7 +22,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export type Action = Pick<Props, "label" | "onPress" | "busy">;
+export type Action = Pick<Props, "label" | "onPress" | "busy" | "variant">;
 
 const looks: Record<Variant, { text: Color; fill?: Color; border?: Color }> = {
   primary: { text: "onWax", fill: "wax" },
@@ -76,11 +76,11 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: layout.control,
     maxWidth: "100%",
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.xl,
   },
-  compact: { minHeight: layout.target, paddingHorizontal: space.lg, alignSelf: "center" },
+  compact: { minHeight: layout.target, alignSelf: "center" },
   bare: { minHeight: layout.target, paddingHorizontal: space.sm },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

@@ -43,7 +43,7 @@ export function EmptyState({ title, message, icon, drawing, action }: Props): Re
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -54,11 +54,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.xl,
-    paddingVertical: space.xl,
+    paddingVertical: space.sm,
   },
   cards: { flexDirection: "row-reverse" },
   card: { width: 92, height: 116, borderRadius: radius.md },
   behind: { marginLeft: -52, transform: [{ rotate: "10deg" }] },
   front: { alignItems: "center", justifyContent: "center", transform: [{ rotate: "-7deg" }] },
+  action: { paddingHorizontal: space.xxl },
   words: { gap: space.sm, width: "100%", maxWidth: 320 },
 });

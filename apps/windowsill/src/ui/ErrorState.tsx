@@ -19,7 +19,7 @@ export function ErrorState({
         icon={CloudOff}
         title={title}
         message={message}
-        action={onRetry && { label: "Try again", onPress: onRetry, busy }}
+        action={onRetry && { label: "Try again", variant: "secondary", onPress: onRetry, busy }}
       />
     </View>
   );

@@ -74,5 +74,10 @@ const styles = StyleSheet.create({
   },
   title: { paddingTop: 7 },
   body: { gap: space.lg, padding: layout.gutter, paddingTop: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: layout.gutter, paddingBottom: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: layout.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
 });

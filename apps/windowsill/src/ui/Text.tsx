@@ -14,6 +14,9 @@ type Props = TextProps & {
   userText?: boolean;
 };
 
+/** Headings grow less than body text, as a phone’s own do, so that words stay whole. */
+const LARGEST = 40;
+
 export function Text({
   variant = "body",
   tone = "ink",
@@ -30,6 +33,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: "heading", "aria-level": heading })}
+      maxFontSizeMultiplier={LARGEST / typeScale[variant].fontSize}
       {...props}
       style={[
         styles.text,

@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { IconButton } from "./IconButton";
+import { pinnedText } from "./largeText";
 import { leaveScreen } from "./leaveScreen";
 import { SystemBack } from "./SystemBack";
 import { Text } from "./Text";
@@ -33,14 +34,16 @@ export function TopBar({
         <IconButton {...exits[exit]} onPress={onExit} />
       </View>
       {title ? (
-        <Text variant="strong" heading={1} centred fill>
+        <Text variant="strong" heading={1} centred {...pinnedText} style={styles.title}>
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={trailing ? styles.trailing : styles.side}>{trailing}</View>
     </View>
   );
 }
+
+const SIDE = 64;
 
 const styles = StyleSheet.create({
   bar: {
@@ -49,6 +52,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     padding: space.sm,
   },
-  side: { minWidth: 64, maxWidth: "40%" },
-  trailing: { alignItems: "flex-end", paddingRight: layout.gutter - space.sm },
+  // The sides centre the title, and give it their spare room before it wraps.
+  side: { width: SIDE, minWidth: layout.target, flexShrink: 100 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  trailing: { minWidth: SIDE, alignItems: "flex-end", paddingRight: layout.gutter - space.sm },
 });

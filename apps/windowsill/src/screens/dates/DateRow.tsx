@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "../../lib/when";
 import { Icon } from "../../ui/Icon";
+import { Pictured } from "../../ui/Pictured";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { radius, space, type Tone, useTheme } from "../../ui/theme";
@@ -33,42 +34,32 @@ function CalendarPage({ day, tone }: Pick<Props, "day" | "tone">): ReactElement 
 }
 
 export function DateRow({ title, day, tone, detail, onPress, children }: Props): ReactElement {
+  const chevron = onPress && <Icon icon={ChevronRight} size={18} tone="softInk" />;
   const content = (
-    <>
-      <CalendarPage day={day} tone={tone} />
-      <View style={styles.words}>
-        <Text variant="heading" userText>
-          {title}
+    <Pictured picture={<CalendarPage day={day} tone={tone} />} trailing={chevron}>
+      <Text variant="heading" userText>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" tone="softInk">
+          {detail}
         </Text>
-        {detail ? (
-          <Text variant="caption" tone="softInk">
-            {detail}
-          </Text>
-        ) : null}
-        {children ? <View style={styles.below}>{children}</View> : null}
-      </View>
-    </>
+      ) : null}
+      {children ? <View style={styles.below}>{children}</View> : null}
+    </Pictured>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
-      <Icon icon={ChevronRight} size={18} tone="softInk" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radius.lg,
-  },
+  row: { padding: space.lg, borderRadius: radius.lg },
   page: { alignSelf: "flex-start", minWidth: 54, borderRadius: radius.sm, overflow: "hidden" },
   month: { paddingHorizontal: space.sm, paddingVertical: 2 },
   day: { padding: space.xs },
-  words: { flex: 1 },
   below: { paddingTop: 6 },
 });

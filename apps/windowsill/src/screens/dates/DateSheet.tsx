@@ -64,6 +64,7 @@ export function DateSheet({ entry, onClose }: Props): ReactElement {
       <TextField
         label="Title"
         placeholder="The day we met"
+        grows
         value={title}
         onChangeText={(text) => setDraft({ title: text, date, yearly })}
         autoFocus={!entry}

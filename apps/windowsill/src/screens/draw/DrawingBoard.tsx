@@ -13,6 +13,7 @@ import { useTask } from "../../hooks/useTask";
 import { useWorld } from "../../hooks/useWorld";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
+import { pinnedText } from "../../ui/largeText";
 import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
@@ -29,6 +30,8 @@ import {
   withStroke,
 } from "./drawing";
 import { PenTray } from "./PenTray";
+
+const SHORT_NAME = 9;
 
 export function DrawingBoard({ onQueued }: { onQueued: (key: string) => void }): ReactElement {
   const { outbox } = useAccount();
@@ -78,7 +81,12 @@ export function DrawingBoard({ onQueued }: { onQueued: (key: string) => void }):
       style={styles.board}
     >
       <View style={styles.heading}>
-        <Text variant="headline" heading={2} numberOfLines={1} fill>
+        <Text
+          variant={partnerName.length > SHORT_NAME ? "strong" : "headline"}
+          heading={2}
+          fill
+          {...pinnedText}
+        >
           {`For ${partnerName}`}
         </Text>
         <IconButton

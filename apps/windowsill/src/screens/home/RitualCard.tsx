@@ -1,13 +1,13 @@
 import type { Home } from "@windowsill/shared/home";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useUnsent } from "../../hooks/useUnsent";
 import { formatDay } from "../../lib/when";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { Pictured } from "../../ui/Pictured";
 import { Text } from "../../ui/Text";
-import { space } from "../../ui/theme";
 import { RitualMark } from "../rituals/RitualMark";
 import { routeTo, standingOf, typeNames } from "../rituals/standing";
 import { coupleDay } from "./coupleDay";
@@ -23,9 +23,8 @@ export function RitualCard({ home, now }: { home: Home; now: Date }): ReactEleme
   const route = standing === "ready" ? `${routeTo(ritual)}?seal=break` : routeTo(ritual);
   return (
     <Card>
-      <View style={styles.row}>
-        <RitualMark standing={standing} size={52} />
-        <View aria-live="polite" collapsable={false} style={styles.words}>
+      <Pictured picture={<RitualMark standing={standing} size={52} />}>
+        <View aria-live="polite" collapsable={false}>
           <Text variant="eyebrow" tone="softInk">
             {`${day} · ${typeNames[ritual.type]}`}
           </Text>
@@ -36,7 +35,7 @@ export function RitualCard({ home, now }: { home: Home; now: Date }): ReactEleme
             {detail}
           </Text>
         </View>
-      </View>
+      </Pictured>
       <Button
         variant={inviting ? "primary" : "secondary"}
         label={action}
@@ -45,8 +44,3 @@ export function RitualCard({ home, now }: { home: Home; now: Date }): ReactEleme
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  words: { flex: 1 },
-});

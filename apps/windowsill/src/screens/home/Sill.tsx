@@ -20,7 +20,7 @@ export function Sill({ home, now }: { home: Home; now: Date }): ReactElement {
   const firstSeed = home.plant.generation === 1 && home.plant.stage === "seed";
   return (
     <>
-      <View style={styles.room}>
+      <View style={[styles.room, bloom && styles.inBloom]}>
         <View style={styles.window}>
           <WindowScene
             hour={hourIn(home.partner.timezone, now)}
@@ -54,6 +54,7 @@ export function Sill({ home, now }: { home: Home; now: Date }): ReactElement {
 const styles = StyleSheet.create({
   // The window gives way on a busy day or a short phone, so that the rest stays in view.
   room: { flexGrow: 1, alignItems: "center", minHeight: 132, maxHeight: 230 },
+  inBloom: { minHeight: 200 },
   window: {
     position: "absolute",
     justifyContent: "flex-end",

@@ -4,9 +4,11 @@ import { useHome } from "../../hooks/useRead";
 import { useUnsent } from "../../hooks/useUnsent";
 import { Envelope } from "../../ui/drawings/Envelope";
 import { EmptyState } from "../../ui/EmptyState";
+import { useShortScreen } from "../gifts/useShortScreen";
 
 /** The empty keepsake. It never invites someone to play a ritual that they have played. */
 export function FirstMemory(): ReactElement {
+  const short = useShortScreen();
   const home = useHome().data;
   const queued = useUnsent("answer").some(({ id }) => id === home?.ritual.id);
   const played = home && (queued || home.ritual.status === "waiting");
@@ -16,7 +18,7 @@ export function FirstMemory(): ReactElement {
   };
   return (
     <EmptyState
-      drawing={<Envelope width={190} />}
+      drawing={<Envelope width={short ? 110 : 190} />}
       title="Your keepsake starts here"
       message={
         played

@@ -12,14 +12,14 @@ type Props = { body: string; fromMe: boolean; partnerName: string };
 export function NoteMemory({ body, fromMe, partnerName }: Props): ReactElement {
   const [reading, setReading] = useState(false);
   const tone = fromMe ? "wax" : "dusk";
-  const title = `A note from ${fromMe ? "you" : partnerName}`;
+  const author = fromMe ? "you" : partnerName;
   return (
     <>
       <Card tone={tone} onPress={() => setReading(true)} style={styles.card}>
         <View style={styles.from}>
           <Icon icon={kindIcons.note} size={18} tone={tone} />
           <Text variant="eyebrow" tone={tone} fill>
-            {title}
+            {`A note from ${author}`}
           </Text>
         </View>
         <Text userText numberOfLines={6}>
@@ -27,7 +27,8 @@ export function NoteMemory({ body, fromMe, partnerName }: Props): ReactElement {
         </Text>
       </Card>
       {reading && (
-        <Sheet visible title={title} onClose={() => setReading(false)}>
+        <Sheet visible title="A note" onClose={() => setReading(false)}>
+          <Text variant="eyebrow" tone={tone}>{`From ${author}`}</Text>
           <Text userText selectable>
             {body}
           </Text>

@@ -62,6 +62,7 @@ export function StartMoment({ onStarted, onClose }: Props): ReactElement {
       />
       <TextField
         label="Or your own prompt"
+        grows
         value={typed}
         onChangeText={(text) => {
           setTyped(text);

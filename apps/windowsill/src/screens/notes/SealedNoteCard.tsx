@@ -2,7 +2,6 @@ import type { Note } from "@windowsill/shared/notes";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import type { World } from "../../hooks/useWorld";
 import { formatCountdown } from "../../lib/countdown";
@@ -10,6 +9,7 @@ import { formatInstant } from "../../lib/when";
 import { Card } from "../../ui/Card";
 import { Seal } from "../../ui/drawings/Seal";
 import { Icon } from "../../ui/Icon";
+import { Pictured } from "../../ui/Pictured";
 import { Text } from "../../ui/Text";
 import { useTheme } from "../../ui/theme";
 import { addressOf } from "./addressOf";
@@ -40,24 +40,20 @@ export function SealedNoteCard({ note, world, onPress }: Props): ReactElement {
     <Card
       raised={ready}
       onPress={locked ? undefined : onPress}
-      style={[styles.card, ready && { borderColor: colors.wax }]}
+      style={ready && { borderColor: colors.wax }}
     >
-      <Seal />
-      <View style={styles.words}>
-        <Text variant="eyebrow" tone={tone} numberOfLines={1}>
+      <Pictured
+        picture={<Seal />}
+        trailing={<Icon icon={locked ? Lock : ChevronRight} size={18} tone="softInk" />}
+      >
+        <Text variant="eyebrow" tone={tone}>
           {line}
         </Text>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" tone="softInk">
           {detail}
         </Text>
-      </View>
-      <Icon icon={locked ? Lock : ChevronRight} size={18} tone="softInk" />
+      </Pictured>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center" },
-  words: { flex: 1 },
-});

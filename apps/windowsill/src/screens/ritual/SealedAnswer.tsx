@@ -15,6 +15,8 @@ import { RefusalActions } from "./RefusalActions";
 
 type Props = { ritual: Ritual; answer: SentAnswer; unsent?: Entry<"answer"> };
 
+const LETTERS_ON_BUTTON = 14;
+
 /** The envelope gets its wax only when the server has the answer. */
 export function SealedAnswer({ ritual, answer, unsent }: Props): ReactElement {
   const partner = useHome().data?.partner;
@@ -34,15 +36,13 @@ export function SealedAnswer({ ritual, answer, unsent }: Props): ReactElement {
     revealed: { title: "Ready to open", lines: ["You have both played."] },
   }[unsent?.status ?? (revealed ? "revealed" : "sealed")];
 
+  const whom = partner && partner.name.length <= LETTERS_ON_BUTTON ? partner.name : "them";
   const footer = (
     <>
       {unsent?.refusal ? (
         <RefusalActions ritual={ritual} entry={unsent} />
       ) : (
-        <Button
-          label={`Draw ${partner?.name ?? "them"} something`}
-          onPress={() => router.navigate("/draw")}
-        />
+        <Button label={`Draw ${whom} something`} onPress={() => router.navigate("/draw")} />
       )}
       <MyAnswer ritual={ritual} answer={answer} />
     </>
