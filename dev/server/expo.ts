@@ -6,9 +6,9 @@ import { fileURLToPath } from "node:url";
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 const WITHOUT_INTERNET = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 
-type Project = "dev" | "apps/windowsill";
+type Project = "dev" | "apps/windowsill" | "bench/screens/empty";
 
-/** Starts an Expo command in one of the two Expo projects. Its output is the caller's to read. */
+/** Starts an Expo command in one of the Expo projects. Its output is the caller's to read. */
 export function startExpo(project: Project, args: string[], env = {}): ChildProcess {
   return fork(EXPO_CLI, [...args, "--max-workers", "2"], {
     cwd: fileURLToPath(new URL(`../../${project}`, import.meta.url)),

@@ -11,7 +11,7 @@ import { createDatabase, dropDatabase, urlOfDatabase } from "../../../dev/server
 const DEV_ENTRY = fileURLToPath(new URL("../../../dev/server/main.ts", import.meta.url));
 
 /** The dev entry point on a free port, with a database, media folder and clock of its own. */
-export async function startApiServer(allowedOrigin) {
+export async function startApiServer(allowedOrigin: string) {
   const name = `windowsill_browser_${randomUUID().slice(0, 8)}`;
   const databaseUrl = urlOfDatabase(name);
   const mediaDir = await mkdtemp(path.join(tmpdir(), "windowsill-media-"));
