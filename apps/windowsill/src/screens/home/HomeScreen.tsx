@@ -23,8 +23,8 @@ function Today({ home }: { home: Home }): ReactElement {
       <Sill home={home} now={now} />
       <RitualCard home={home} now={now} />
       <UnsentNotice />
-      <WaitingGifts home={home} />
-      <Shortcuts notices={home.notices} />
+      <WaitingGifts home={home} now={now} />
+      <Shortcuts home={home} />
       <LatestDoodle home={home} now={now} />
       <EarlierRitual earlier={home.earlier} />
     </>

@@ -1,4 +1,4 @@
-import type { Notice, NoticeKind } from "@windowsill/shared/home";
+import type { Home, NoticeKind } from "@windowsill/shared/home";
 import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import Camera from "lucide-react-native/icons/camera";
@@ -12,6 +12,7 @@ import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { radius, space } from "../../ui/theme";
+import { useNotice } from "./useNotice";
 
 const shortcuts: { label: string; icon: LucideIcon; route: string; news: NoticeKind[] }[] = [
   { label: "Draw", icon: Pencil, route: "/draw", news: [] },
@@ -22,19 +23,27 @@ const shortcuts: { label: string; icon: LucideIcon; route: string; news: NoticeK
 
 const LARGE_TEXT = 1.3;
 
-export function Shortcuts({ notices }: { notices: Notice[] }): ReactElement {
+export function Shortcuts({ home }: { home: Home }): ReactElement {
   const twoByTwo = useWindowDimensions().fontScale > LARGE_TEXT;
+  const nudge = useNotice(home, "nudge");
+
+  // A nudge has no list in which to be seen, so following its dot is what clears it.
+  function open(route: string, news: NoticeKind[]): void {
+    if (news.includes("nudge")) nudge?.dismiss();
+    router.navigate(route);
+  }
+
   return (
     <View style={styles.row}>
       {shortcuts.map(({ label, icon, route, news }) => (
         <Card
           key={label}
-          onPress={() => router.navigate(route)}
+          onPress={() => open(route, news)}
           style={[styles.shortcut, twoByTwo && styles.half]}
         >
           <Icon icon={icon} />
           <Text variant="label">{label}</Text>
-          {notices.some(({ kind }) => news.includes(kind)) && <Badge style={styles.badge} />}
+          {home.notices.some(({ kind }) => news.includes(kind)) && <Badge style={styles.badge} />}
         </Card>
       ))}
     </View>

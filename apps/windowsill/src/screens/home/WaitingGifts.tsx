@@ -4,9 +4,10 @@ import Heart from "lucide-react-native/icons/heart";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import type { ReactElement } from "react";
 import { Notice } from "../../ui/Notice";
+import { nudgeWords } from "./homeWords";
 import { useNotice } from "./useNotice";
 
-export function WaitingGifts({ home }: { home: Home }): ReactElement {
+export function WaitingGifts({ home, now }: { home: Home; now: Date }): ReactElement {
   const nudge = useNotice(home, "nudge");
   const note = useNotice(home, "note_due");
   const { name } = home.partner;
@@ -15,7 +16,7 @@ export function WaitingGifts({ home }: { home: Home }): ReactElement {
       {nudge && (
         <Notice
           icon={Heart}
-          message={`${name} is thinking of you ${nudge.detail ?? ""}`.trim()}
+          message={nudgeWords(name, nudge, now)}
           action={{ label: "Dismiss", onPress: nudge.dismiss }}
         />
       )}
@@ -23,7 +24,7 @@ export function WaitingGifts({ home }: { home: Home }): ReactElement {
         <Notice
           icon={MailOpen}
           message={`A note from ${name} can be opened.`}
-          action={{ label: "Read it", onPress: () => router.navigate("/notes") }}
+          action={{ label: "Read it", onPress: () => router.navigate(`/notes/${note.id}`) }}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import type { Home } from "@windowsill/shared/home";
+import type { Home, Notice } from "@windowsill/shared/home";
 import type { RitualType } from "@windowsill/shared/rituals";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { counted } from "../../lib/counted";
@@ -20,7 +20,10 @@ export function streakWords(days: number): string {
 function nextRitualWords(nextDayAt: string, now: Date): string {
   if (Date.parse(nextDayAt) <= now.getTime()) return "The next one is on its way.";
   const atMidnight = formatTime(nextDayAt) === "12:00 am";
-  return `The next one comes ${atMidnight ? "at midnight" : formatInstant(nextDayAt, now)}.`;
+  // A move to a midnight further west can make one day last almost two.
+  const midnight =
+    differenceInCalendarDays(nextDayAt, now) > 1 ? "tomorrow at midnight" : "at midnight";
+  return `The next one comes ${atMidnight ? midnight : formatInstant(nextDayAt, now)}.`;
 }
 
 export function cardWords(standing: Standing, home: Home, now: Date): CardWords {
@@ -42,6 +45,11 @@ export function cardWords(standing: Standing, home: Home, now: Date): CardWords 
     seen: { ...look, detail: nextRitualWords(home.nextDayAt, now), action: "See it again" },
   };
   return words[standing];
+}
+
+export function nudgeWords(name: string, { at, detail }: Notice, now: Date): string {
+  const tense = differenceInCalendarDays(now, at) > 0 ? "was" : "is";
+  return `${name} ${tense} thinking of you ${detail ?? ""}`.trim();
 }
 
 export function whenDrawn(instant: string, now: Date): string {

@@ -14,7 +14,11 @@ export function SentNote({ note, onWriteAnother }: Props): ReactElement {
   const width = useShortScreen() ? 200 : 280;
   const { partnerName } = useWorld();
   const { entry, reply } = useSentGift("note", note.key);
-  const message = `They can see that it’s there. It stays sealed until ${formatInstant(note.openAt, useNow())}.`;
+  const now = useNow();
+  const message =
+    new Date(note.openAt) > now
+      ? `They can see that it’s there. It stays sealed until ${formatInstant(note.openAt, now)}.`
+      : "Its time has come, so it’s theirs to open.";
   return (
     <SentGift
       pageTitle="New note"
@@ -22,7 +26,7 @@ export function SentNote({ note, onWriteAnother }: Props): ReactElement {
       confirmation={reply && { title: `Sealed for ${partnerName}`, message }}
       another={{ label: "Write another", onPress: onWriteAnother }}
     >
-      <Envelope width={width} />
+      <Envelope width={width} waxed={reply !== undefined} />
     </SentGift>
   );
 }
