@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { createClient } from "../../apps/windowsill/src/api/client";
 import { openOutbox } from "../../apps/windowsill/src/sync/outbox";
 import { memoryImageFolder, memoryStorage } from "../support/memoryDevice";
+import { readAll } from "../support/pages";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -67,20 +68,10 @@ function unreliablePhone({ id: userId, token }, coupleId) {
   return { storage, images, tally, running };
 }
 
-async function everyPage(person, path, field) {
-  const items = [];
-  for (let cursor = ""; cursor !== null;) {
-    const { data } = await person.get(path, { params: { cursor } });
-    items.push(...data[field]);
-    cursor = data.nextCursor;
-  }
-  return items;
-}
-
 test("1,000 sends through lost requests, lost replies and restarts each arrive once", async () => {
   const { ana, id } = await server.couple();
   server.advance({ days: 59 });
-  const rituals = await everyPage(ana, "/rituals", "rituals");
+  const rituals = await readAll(ana, "/rituals", "rituals");
   const create = { width: 512, height: 512, channels: 4, background: "#b23f33" };
   const png = await sharp({ create }).png().toBuffer();
   const image = { uri: `data:image/png;base64,${png.toString("base64")}`, type: "image/png" };
@@ -107,12 +98,12 @@ test("1,000 sends through lost requests, lost replies and restarts each arrive o
   expect([...phone.storage.items.values(), ...phone.images.files.keys()]).toEqual([]);
   for (const count of Object.values(phone.tally)) expect(count).toBeGreaterThan(25);
 
-  const notes = await everyPage(ana, "/notes", "notes");
+  const notes = await readAll(ana, "/notes", "notes");
   expect(notes.map(({ body }) => body).sort()).toEqual(texts(750).sort());
   const dates = (await ana.get("/dates")).data.dates.filter(({ kind }) => kind === "custom");
   expect(dates.map(({ title }) => title).sort()).toEqual(texts(150).sort());
-  expect(await everyPage(ana, "/doodles", "doodles")).toHaveLength(40);
-  const played = await everyPage(ana, "/rituals", "rituals");
+  expect(await readAll(ana, "/doodles", "doodles")).toHaveLength(40);
+  const played = await readAll(ana, "/rituals", "rituals");
   expect(played.map(({ status }) => status)).toEqual(Array(60).fill("waiting"));
   // All but the dates grow the plant: 850 points are eight blooms and half of the ninth plant.
   expect((await ana.home()).plant).toMatchObject({ generation: 9, growth: 50 });

@@ -1,9 +1,10 @@
 import { expect, test } from "./support/fixtures";
-import { fillDate, press } from "./support/forms";
+import { fillDate } from "./support/forms";
+import { press } from "./support/ritualSteps";
 
 test("a date is added, edited and deleted for both", async ({ couple: { noor, sam } }) => {
   for (const { page } of [noor, sam]) await page.getByRole("tab", { name: "Dates" }).click();
-  await press(noor.page, "Add a date");
+  await press(noor, "Add a date");
   await fillDate(noor.page, "First kiss", "2021-03-13");
   const kiss = sam.page.getByRole("button", { name: "First kiss" });
   await expect(kiss).toContainText("12 days to go");
@@ -16,7 +17,7 @@ test("a date is added, edited and deleted for both", async ({ couple: { noor, sa
   await expect(lisbon).toContainText("Tuesday 2 March 2027Tomorrow");
 
   await lisbon.click();
-  await press(noor.page, "Delete this date");
+  await press(noor, "Delete this date");
   await expect(noor.page.getByText("“Lisbon” will be removed for both of you.")).toBeVisible();
   await noor.page.getByRole("button", { name: "Delete", exact: true }).click();
   await expect(sam.page.getByText("Days worth keeping")).toBeVisible();
@@ -28,15 +29,16 @@ test("a date outlasts a slip, a stray close and a lost connection", async ({
 }) => {
   const { noor } = await server.pair();
   await server.advance({ days: 8 });
-  const { page, goOffline, goOnline } = await openPhone({ person: noor, path: "/dates" });
+  const phone = await openPhone({ person: noor, path: "/dates" });
+  const { page, goOffline, goOnline } = phone;
   await expect(page.getByText("7 days on the sill")).toBeVisible();
   await goOffline();
 
-  await press(page, "Add a date");
+  await press(phone, "Add a date");
   await fillDate(page, "Lisbon", "");
   await expect(page.getByRole("alert")).toHaveText("Choose a day, month and year.");
-  await press(page, "Close");
-  await press(page, "Keep editing");
+  await press(phone, "Close");
+  await press(phone, "Keep editing");
   await expect(page.getByLabel("Title")).toHaveValue("Lisbon");
   await fillDate(page, "Lisbon", "2027-03-19");
   const lisbon = page.getByRole("button", { name: "Lisbon" });

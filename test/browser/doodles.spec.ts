@@ -1,6 +1,7 @@
 import { download, imageForm } from "../support/pictures";
 import { expect, test } from "./support/fixtures";
 import { drawStroke, inspect } from "./support/pictures";
+import { press } from "./support/ritualSteps";
 
 const ACROSS = [
   [0.2, 0.3],
@@ -10,31 +11,30 @@ const RED = [0xd2, 0x4b, 0x3b, 255];
 const BLUE = [0x5f, 0x6f, 0xd0, 255];
 const NO_INK = [0, 0, 0, 0];
 
-const press = (page, name) => page.getByRole("button", { name, exact: true }).click();
-
 test("acceptance 4: growth", async ({ server, openPhone }) => {
   const pair = await server.pair();
   for (let sent = 0; sent < 4; sent++) await pair.sam.post("/doodles", await imageForm());
-  const { page } = await openPhone({ person: pair.noor });
+  const phone = await openPhone({ person: pair.noor });
+  const { page } = phone;
   await expect(page.getByText("4 of 100")).toBeVisible();
   await expect(page.getByText("A seed", { exact: true })).toBeVisible();
 
-  await press(page, "Draw");
+  await press(phone, "Draw");
   await drawStroke(page, ACROSS);
-  await press(page, "Send");
-  await press(page, "Done");
+  await press(phone, "Send");
+  await press(phone, "Done");
 
   await expect(page.getByText("5 of 100")).toBeVisible();
   await expect(page.getByText("A sprout", { exact: true })).toBeVisible();
 });
 
 test("acceptance 6: doodle confirmation", async ({ couple: { noor, sam } }) => {
-  await press(sam.page, "Draw");
-  await press(sam.page, "Widget setup");
+  await press(sam, "Draw");
+  await press(sam, "Widget setup");
   await expect(sam.page.getByRole("img", { name: "Widget preview: a heart" })).toBeVisible();
 
   const { page } = noor;
-  await press(page, "Draw");
+  await press(noor, "Draw");
   await expect(page.getByRole("button", { name: "Send" })).toBeDisabled();
   await drawStroke(page, ACROSS);
   await page.getByRole("radio", { name: "Blue" }).click();
@@ -44,11 +44,11 @@ test("acceptance 6: doodle confirmation", async ({ couple: { noor, sam } }) => {
     [0.75, 0.6],
     [0.75, 0.9],
   ]);
-  await press(page, "Undo");
-  await press(page, "Clear");
+  await press(noor, "Undo");
+  await press(noor, "Clear");
   await page.reload();
-  await press(page, "Undo");
-  await press(page, "Send");
+  await press(noor, "Undo");
+  await press(noor, "Send");
   await expect(page.getByText("Saved for Sam")).toBeVisible();
 
   await expect(
@@ -64,14 +64,14 @@ test("acceptance 6: doodle confirmation", async ({ couple: { noor, sam } }) => {
 
 test("acceptance 7: offline doodle", async ({ couple: { noor, sam } }) => {
   const { page } = noor;
-  await press(page, "Draw");
+  await press(noor, "Draw");
   await noor.goOffline();
   await drawStroke(page, ACROSS);
-  await press(page, "Send");
+  await press(noor, "Send");
   await expect(page.getByText("Waiting to send")).toBeVisible();
 
   await page.reload();
-  await press(page, "Try again");
+  await press(noor, "Try again");
   await expect(page.getByText("It’s safe in your outbox")).toBeVisible();
   await expect(page.getByText("Saved for Sam")).toBeHidden();
   expect((await sam.home()).doodle).toBeNull();
@@ -89,7 +89,7 @@ test("a doodle that goes after its author has moved on is confirmed where they a
   const noor = await openPhone({ person: (await server.pair()).noor, path: "/draw" });
   await drawStroke(noor.page, ACROSS);
   await noor.goOffline();
-  await press(noor.page, "Send");
+  await press(noor, "Send");
   await expect(noor.page.getByText("Waiting to send")).toBeVisible();
   await noor.page.goto("/notes");
   await noor.goOnline();
@@ -108,7 +108,7 @@ test("the list clears the badge, and only the author can delete, for both", asyn
   await expect(sam.page.getByRole("button", { name: "Delete" })).toBeHidden();
   await expect.poll(async () => (await sam.home()).notices).toEqual([]);
 
-  await press(noor.page, "Delete your doodle");
-  await press(noor.page, "Delete it");
+  await press(noor, "Delete your doodle");
+  await press(noor, "Delete it");
   for (const { page } of [noor, sam]) await expect(page.getByText("No doodles yet")).toBeVisible();
 });

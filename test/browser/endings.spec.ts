@@ -1,6 +1,7 @@
 import { playToday } from "../support/play";
 import { expect, test } from "./support/fixtures";
-import { fillDate, press } from "./support/forms";
+import { fillDate } from "./support/forms";
+import { press } from "./support/ritualSteps";
 
 /** A couple whose keepsake holds one weekly question, which both have seen. */
 async function pairWithMemory(server) {
@@ -19,16 +20,16 @@ test("after leaving, both keep the keepsake and nothing crosses to a new world",
   const pair = await pairWithMemory(server);
   const sam = await openPhone({ person: pair.sam, path: "/settings" });
   const noor = await openPhone({ person: pair.noor, path: "/dates" });
-  await press(noor.page, "Add a date");
+  await press(noor, "Add a date");
   await noor.goOffline();
   await fillDate(noor.page, "Meant for Sam", "2027-05-02");
 
-  await press(sam.page, "Leave the couple");
+  await press(sam, "Leave the couple");
   await expect(sam.page.getByRole("dialog")).toContainText("You both keep the keepsake, read-only");
-  await press(sam.page, "Leave and close our world");
-  await press(sam.page, "With Noor");
+  await press(sam, "Leave and close our world");
+  await press(sam, /With Noor/);
   await expect(sam.page.getByText("The late train")).toBeVisible();
-  await press(sam.page, /^Dates$/);
+  await press(sam, "Dates");
   await expect(sam.page.getByRole("dialog")).toContainText("1 June 2024");
   await expect(sam.page.getByRole("dialog").getByRole("button")).toHaveAccessibleName("Close");
 
@@ -37,10 +38,10 @@ test("after leaving, both keep the keepsake and nothing crosses to a new world",
   await expect(noor.page.getByText(/couldn’t be sent/)).toBeVisible();
   const kit = await server.person();
   const invite = await kit.post("/couples", { displayName: "Kit", timezone: "Europe/London" });
-  await press(noor.page, "Join with code");
+  await press(noor, "Join with code");
   await noor.page.getByLabel("Invite code").fill(invite.data.inviteCode);
   await noor.page.getByLabel("Your name").fill("Nova");
-  await press(noor.page, "Join our world");
+  await press(noor, "Join our world");
 
   await noor.page.getByRole("tab", { name: "Keepsake" }).click();
   await expect(noor.page.getByText("Your keepsake starts here")).toBeVisible();
@@ -49,9 +50,9 @@ test("after leaving, both keep the keepsake and nothing crosses to a new world",
   expect((await kit.get("/dates")).data.dates).toEqual([]);
   await expect(kit.get(`/keepsake?coupleId=${pair.id}`)).rejects.toThrow("404");
   await noor.page.getByRole("tab", { name: "Settings" }).click();
-  await press(noor.page, "With Sam");
+  await press(noor, /With Sam/);
   await expect(noor.page.getByRole("button", { name: "Sam The long call" })).toBeVisible();
-  await press(noor.page, /^Rituals$/);
+  await press(noor, "Rituals");
   await expect(noor.page).toHaveURL(`/rituals?coupleId=${pair.id}`);
 
   await sam.page.reload();
@@ -64,12 +65,12 @@ test("a deleted account leaves the partner their own half", async ({ server, ope
   const sam = await openPhone({ person: pair.sam, path: "/settings" });
   await expect(noor.page.getByText("The long call")).toBeVisible();
 
-  await press(sam.page, "Delete account");
+  await press(sam, "Delete account");
   await expect(sam.page.getByRole("dialog")).toContainText("Noor keeps their own half");
-  await press(sam.page, "Delete my account");
+  await press(sam, "Delete my account");
   await expect(sam.page.getByRole("button", { name: "Email me a code" })).toBeVisible();
 
-  await press(noor.page, "An earlier world");
+  await press(noor, /An earlier world/);
   await expect(noor.page.getByText("The late train")).toBeVisible();
   await expect(noor.page.locator("body")).not.toContainText(/The long call|Sam/);
 });

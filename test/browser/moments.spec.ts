@@ -2,31 +2,31 @@ import { readFile } from "node:fs/promises";
 import { download, imageForm, picture } from "../support/pictures";
 import { expect, test } from "./support/fixtures";
 import { choosePhoto, inspect } from "./support/pictures";
+import { press } from "./support/ritualSteps";
 
-const press = (page, name) => page.getByRole("button", { name }).click();
 const photoButton = (page, whose) =>
   page.getByRole("button", { name: `${whose} photo, show it whole` });
 const startMoment = async (person) =>
   (await person.post("/moments", { prompt: "Your sky" })).data.id;
 
 test("acceptance 9: photo moment", async ({ couple: { noor, sam } }) => {
-  await press(noor.page, /^Photo/);
-  await press(noor.page, "Start a moment");
+  await press(noor, /^Photo/);
+  await press(noor, "Start a moment");
   await noor.page.getByRole("dialog").getByRole("button", { name: "Start" }).click();
   await choosePhoto(noor.page, await picture({ width: 2400, height: 1200 }).png().toBuffer());
-  await press(noor.page, "Send this photo");
+  await press(noor, "Send this photo");
   await expect(noor.page.getByText("Only you can see yours until Sam")).toBeVisible();
 
-  await press(sam.page, /^Photo/);
+  await press(sam, /^Photo/);
   const card = sam.page.getByRole("button", { name: "Your view right now" });
   await expect(card).toContainText("waiting");
   await expect(card.getByRole("img")).toHaveCount(0);
-  await press(sam.page, "Add your photo");
+  await press(sam, "Add your photo");
   await choosePhoto(
     sam.page,
     await picture({ width: 40, height: 30, background: "transparent" }).png().toBuffer(),
   );
-  await press(sam.page, "Send this photo");
+  await press(sam, "Send this photo");
 
   for (const [{ page }, partner] of [
     [noor, "Sam’s"],
@@ -66,7 +66,7 @@ test("a late photo stays on the phone, resized, and can be saved", async ({
 
   await noor.goOffline();
   await choosePhoto(page, await picture({ width: 1500, height: 2000 }).png().toBuffer());
-  await press(page, "Send this photo");
+  await press(noor, "Send this photo");
   await expect(page.getByText("Your photo is in your outbox")).toBeVisible();
   await server.advance({ hours: 25 });
   await noor.goOnline();
@@ -74,7 +74,7 @@ test("a late photo stays on the phone, resized, and can be saved", async ({
 
   await page.goto("/moments");
   const saving = page.waitForEvent("download");
-  await press(page, "Save or share");
+  await press(noor, "Save or share");
   const saved = await inspect(await readFile(await (await saving).path()));
   expect(saved).toMatchObject({ format: "jpeg", width: 1200, height: 1600 });
 });
@@ -88,11 +88,12 @@ test("an expired moment’s photo is its sender’s alone, even to delete from a
   await server.advance({ hours: 25 });
   await sam.post("/couples/leave");
 
-  const { page } = await openPhone({ person: noor, path: `/moments?coupleId=${id}` });
-  await press(page, "Only you");
-  await press(page, "Delete my photo");
-  await press(page, "Delete it");
-  await press(page, "Back");
+  const phone = await openPhone({ person: noor, path: `/moments?coupleId=${id}` });
+  const { page } = phone;
+  await press(phone, /Only you/);
+  await press(phone, "Delete my photo");
+  await press(phone, "Delete it");
+  await press(phone, "Back");
   await expect(page.getByText("No photo moments here")).toBeVisible();
   await expect(page.getByRole("button", { name: "Start a moment" })).toBeHidden();
 });
