@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 import { useImage } from "../../hooks/useImage";
 import { useWorld } from "../../hooks/useWorld";
 import { radius, space, useTheme } from "../../ui/theme";
+import { useShortScreen } from "../../ui/useShortScreen";
 import { DoodleTile } from "../doodles/DoodleTile";
 import { SentGift } from "../gifts/SentGift";
 import { useSentGift } from "../gifts/useSentGift";
-import { useShortScreen } from "../gifts/useShortScreen";
 
 type Props = { sendKey: string; onDrawAnother: () => void };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Text } from "../../ui/Text";
-import { useShortScreen } from "./useShortScreen";
+import { useShortScreen } from "../../ui/useShortScreen";
 
 const FEW_WORDS = 28;
 

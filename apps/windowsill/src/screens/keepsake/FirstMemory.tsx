@@ -4,7 +4,7 @@ import { useHome } from "../../hooks/useRead";
 import { useUnsent } from "../../hooks/useUnsent";
 import { Envelope } from "../../ui/drawings/Envelope";
 import { EmptyState } from "../../ui/EmptyState";
-import { useShortScreen } from "../gifts/useShortScreen";
+import { useShortScreen } from "../../ui/useShortScreen";
 
 /** The empty keepsake. It never invites someone to play a ritual that they have played. */
 export function FirstMemory(): ReactElement {

@@ -18,8 +18,8 @@ import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
 import { TopBar } from "../../ui/TopBar";
+import { useShortScreen } from "../../ui/useShortScreen";
 import { Suggestions } from "../gifts/Suggestions";
-import { useShortScreen } from "../gifts/useShortScreen";
 import { noteSchemaAt, quickTimes, resolveOpenTime } from "./openTimes";
 
 export type QueuedNote = { key: string; openAt: string };

@@ -3,9 +3,9 @@ import { useNow } from "../../hooks/useNow";
 import { useWorld } from "../../hooks/useWorld";
 import { formatInstant } from "../../lib/when";
 import { Envelope } from "../../ui/drawings/Envelope";
+import { useShortScreen } from "../../ui/useShortScreen";
 import { SentGift } from "../gifts/SentGift";
 import { useSentGift } from "../gifts/useSentGift";
-import { useShortScreen } from "../gifts/useShortScreen";
 import type { QueuedNote } from "./NoteForm";
 
 type Props = { note: QueuedNote; onWriteAnother: () => void };

@@ -5,7 +5,7 @@ import { during, ease, useMotionValue } from "../../ui/motion";
 import { Text } from "../../ui/Text";
 import { radius, useTheme } from "../../ui/theme";
 import { useReducedMotion } from "../../ui/useReducedMotion";
-import { useShortScreen } from "../gifts/useShortScreen";
+import { useShortScreen } from "../../ui/useShortScreen";
 
 type Props = {
   emoji: string | null | undefined;
