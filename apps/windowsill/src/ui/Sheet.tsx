@@ -7,6 +7,7 @@ import { FormScroll } from "./FormScroll";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { layout, radius, space, useTheme } from "./theme";
+import { useShortScreen } from "./useShortScreen";
 
 type Props = {
   visible: boolean;
@@ -18,6 +19,7 @@ type Props = {
 
 export function Sheet({ visible, title, onClose, footer, children }: Props): ReactElement {
   const { colors } = useTheme();
+  const short = useShortScreen();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -44,7 +46,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
           style={[styles.sheet, { backgroundColor: colors.paper, paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text variant="headline" heading={2} fill style={styles.title}>
+            <Text variant={short ? "heading" : "headline"} heading={2} fill style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
