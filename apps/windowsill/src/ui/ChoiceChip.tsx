@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Choice } from "./Choice";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
-import { radius, space, useTheme } from "./theme";
+import { radius, space } from "./theme";
 
 type Props = {
   label: string;
@@ -14,22 +14,13 @@ type Props = {
 };
 
 export function ChoiceChip({ label, selected, onPress, style }: Props): ReactElement {
-  const { colors } = useTheme();
-  const look = selected
-    ? { backgroundColor: colors.waxTint, borderColor: colors.wax }
-    : { backgroundColor: colors.card, borderColor: colors.line };
   return (
-    <Touchable
-      role="radio"
-      aria-checked={selected}
-      onPress={onPress}
-      style={[styles.chip, look, style]}
-    >
+    <Choice chosen={selected} onPress={onPress} style={[styles.chip, style]}>
       {selected && <Icon icon={Check} size={16} tone="wax" />}
       <Text variant="label" tone={selected ? "wax" : "ink"} style={styles.label}>
         {label}
       </Text>
-    </Touchable>
+    </Choice>
   );
 }
 

@@ -1,31 +1,21 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Choice } from "../../ui/Choice";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
-import { Touchable } from "../../ui/Touchable";
-import { layout, radius, space, useTheme } from "../../ui/theme";
+import { layout, radius, space } from "../../ui/theme";
 
 const SUGGESTED = ["🥰", "😘", "🤗", "☕", "🌙"];
 
 type KeyProps = { label: string; chosen: boolean; onPress: () => void; children: ReactNode };
 
 function Key({ label, chosen, onPress, children }: KeyProps): ReactElement {
-  const { colors } = useTheme();
-  const look = chosen
-    ? { backgroundColor: colors.waxTint, borderColor: colors.wax }
-    : { backgroundColor: colors.card, borderColor: colors.line };
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={chosen}
-      onPress={onPress}
-      style={[styles.key, look]}
-    >
+    <Choice role="checkbox" aria-label={label} chosen={chosen} onPress={onPress} style={styles.key}>
       {children}
-    </Touchable>
+    </Choice>
   );
 }
 

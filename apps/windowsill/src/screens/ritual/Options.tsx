@@ -2,9 +2,9 @@ import { type Prompt, wordsFor } from "@windowsill/shared/rituals";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Choice } from "../../ui/Choice";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
 import { radius, space, useTheme } from "../../ui/theme";
 
 type Props = { prompt: Prompt; chosen: string | undefined; onChoose: (value: string) => void };
@@ -12,16 +12,8 @@ type Props = { prompt: Prompt; chosen: string | undefined; onChoose: (value: str
 function Option({ prompt, chosen, onChoose, value }: Props & { value: string }): ReactElement {
   const { colors } = useTheme();
   const checked = value === chosen;
-  const look = checked
-    ? { backgroundColor: colors.waxTint, borderColor: colors.wax }
-    : { backgroundColor: colors.paper, borderColor: colors.line };
   return (
-    <Touchable
-      role="radio"
-      aria-checked={checked}
-      onPress={() => onChoose(value)}
-      style={[styles.option, look]}
-    >
+    <Choice chosen={checked} onPress={() => onChoose(value)} ground="paper" style={styles.option}>
       <Text variant="heading" tone={checked ? "wax" : "ink"} centred>
         {wordsFor(prompt, value)}
       </Text>
@@ -30,7 +22,7 @@ function Option({ prompt, chosen, onChoose, value }: Props & { value: string }):
           <Icon icon={Check} size={15} tone="onWax" />
         </View>
       )}
-    </Touchable>
+    </Choice>
   );
 }
 
