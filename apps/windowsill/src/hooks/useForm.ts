@@ -6,7 +6,6 @@ interface Form<Values, Valid> {
   errors: Partial<Record<keyof Values, string>>;
   /** Gives the handler for the button and the return key. */
   submit(onValid: (valid: Valid) => unknown): () => void;
-  reset(): void;
 }
 
 /** Checks values that the caller holds against the schema that the server will use. */
@@ -26,6 +25,5 @@ export function useForm<Valid, Values extends object>(
       setRefused(!checked.success);
       if (checked.success) onValid(checked.data);
     },
-    reset: () => setRefused(false),
   };
 }

@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { radius, useTheme } from "./theme";
 
-type Props = { label?: string; style?: StyleProp<ViewStyle> };
+type Props = { style?: StyleProp<ViewStyle> };
 
-export function Badge({ label = "New", style }: Props): ReactElement {
+export function Badge({ style }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label="New"
       style={[styles.dot, { backgroundColor: colors.wax, borderColor: colors.card }, style]}
     />
   );

@@ -2,14 +2,14 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "./Chip";
-import { layout, space, type Tone } from "./theme";
+import { layout, space } from "./theme";
 
-type Props = { message: string; icon?: LucideIcon; tone?: Tone };
+type Props = { message: string; icon?: LucideIcon };
 
-export function Banner({ message, icon, tone = "dusk" }: Props): ReactElement {
+export function Banner({ message, icon }: Props): ReactElement {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
-      <Chip label={message} icon={icon} tone={tone} style={styles.strip} />
+      <Chip label={message} icon={icon} tone="dusk" style={styles.strip} />
     </View>
   );
 }

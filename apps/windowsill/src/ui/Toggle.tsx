@@ -6,17 +6,15 @@ export type ToggleProps = {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 };
 
-export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Switch
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
-      disabled={disabled}
       hitSlop={space.md}
       thumbColor="white"
       trackColor={{ false: colors.edge, true: colors.leaf }}

@@ -5,16 +5,15 @@ import { Touchable } from "./Touchable";
 import { radius, space, useTheme } from "./theme";
 
 /** react-native-web's own switch is too small a target. */
-export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.target, disabled && styles.disabled]}
+      style={styles.target}
     >
       <View style={[styles.track, { backgroundColor: value ? colors.leaf : colors.edge }]}>
         <View style={[styles.thumb, value && styles.on, { backgroundColor: colors.card }]} />
@@ -25,7 +24,6 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
 
 const styles = StyleSheet.create({
   target: { justifyContent: "center", marginVertical: -space.sm, borderRadius: radius.md },
-  disabled: { opacity: 0.45 },
   track: { width: 50, padding: 3, borderRadius: radius.pill },
   thumb: { width: 24, height: 24, borderRadius: radius.pill },
   on: { alignSelf: "flex-end" },
