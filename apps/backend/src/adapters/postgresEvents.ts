@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
 import type { Sql } from "postgres";
 import { describeFailure, isOutage } from "../lib/failures";
@@ -6,6 +7,7 @@ import type { EventBus, Signal } from "../ports/events";
 const CHANNEL = "windowsill_events";
 // A notification holds 8,000 bytes, and a signal about 200.
 const SIGNALS_PER_NOTIFICATION = 25;
+const GATHERING_MS = 5;
 
 interface PostgresEvents extends EventBus {
   /** Resolves once what has been published is sent, or can't be. */
@@ -22,6 +24,7 @@ export function createPostgresEvents(client: Sql, log: Logger): PostgresEvents {
       const batch = waiting.splice(0, SIGNALS_PER_NOTIFICATION);
       try {
         await client.notify(CHANNEL, JSON.stringify(batch));
+        if (waiting.length < SIGNALS_PER_NOTIFICATION) await sleep(GATHERING_MS);
       } catch (error) {
         log.warn(describeFailure(error), "events not sent");
         if (!isOutage(error)) continue;

@@ -8,6 +8,7 @@ interface Failure {
 // driver's own codes and the system's network errors.
 const OUTAGE =
   /^(08|53|57|25006|25P03|40|CONNECT|(QUEUE|QUERY)_TIMEOUT|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_))/;
+const UNIQUE_VIOLATION = "23505";
 
 function codeOf(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
@@ -26,4 +27,8 @@ export function describeFailure(error: unknown): Failure {
 
 export function isOutage(error: unknown): boolean {
   return OUTAGE.test(codeOf(error) ?? "");
+}
+
+export function isDuplicate(error: unknown): boolean {
+  return codeOf(error) === UNIQUE_VIOLATION;
 }

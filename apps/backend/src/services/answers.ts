@@ -52,13 +52,10 @@ async function seal(delivery: Delivery, before: RitualRow, answer: Answer): Prom
   const { ritual, revealed } = viewRitual({ ...before, ...progress, answers: bothAnswers }, world);
   const matched = (revealed?.matches ?? 0) >= MATCHES_WORTH_KEEPING;
 
-  // Sent together, these cost one round trip.
-  await Promise.all([
-    storeAnswer(tx, { ...answer, ...progress, ritualId, coupleId, userId, submittedAt: now }),
-    matched && remember(tx, { coupleId, kind: "match", refId: ritualId, day }),
-    revealed && remember(tx, { coupleId, kind: "ritual", refId: ritualId, day }),
-    recordAction(delivery, "answer", { revealsRitual: revealed !== null }),
-  ]);
+  await storeAnswer(tx, { ...answer, ...progress, ritualId, coupleId, userId, submittedAt: now });
+  if (matched) await remember(tx, { coupleId, kind: "match", refId: ritualId, day });
+  if (revealed) await remember(tx, { coupleId, kind: "ritual", refId: ritualId, day });
+  await recordAction(delivery, "answer", { revealsRitual: revealed !== null });
   announce(delivery, { type: revealed ? "ritual_revealed" : "ritual_played", ritualId });
   alertPartner(delivery, revealed ? "ready" : "played", ritualId);
   return ritual;

@@ -53,11 +53,9 @@ export async function sendDoodle(send: Send, upload: () => Promise<Buffer>): Pro
   const coupleId = destinationOf(send).id;
   return receiveWithFile(send, await toDoodle(await upload()), async (delivery, id) => {
     const doodle = { id, coupleId, userId: send.userId, createdAt: send.now };
-    await Promise.all([
-      insertDoodle(delivery.tx, doodle),
-      leaveNotice(delivery, { kind: "doodle", id }),
-      recordAction(delivery, "doodle"),
-    ]);
+    await insertDoodle(delivery.tx, doodle);
+    await leaveNotice(delivery, { kind: "doodle", id });
+    await recordAction(delivery, "doodle");
     announce(delivery, { type: "doodle_confirmed", doodleId: id });
     alertPartner(delivery, "doodle", id);
     return viewDoodle(doodle, send);
@@ -85,7 +83,8 @@ export async function removeDoodle(visit: Visit, id: string): Promise<void> {
   const [doodle, world] = await withWorld(visit, await findDoodle(visit.deps.db, { id }));
   if (doodle.userId !== visit.userId) throw new Refusal("not_yours");
   await changeWorld(visit, world, async (change) => {
-    await Promise.all([deleteDoodle(change.tx, { id }), withdrawNotice(change, "doodle", id)]);
+    await deleteDoodle(change.tx, { id });
+    await withdrawNotice(change, "doodle", id);
     announce(change, { type: "doodle_deleted", doodleId: id });
   });
   await removeFiles(visit.deps, [id]);

@@ -43,12 +43,8 @@ export async function fillDueDays(tx: Db, couple: Couple, now: Date): Promise<vo
   const days = daysAfter(couple.filledThrough, today);
   const seen = await findLastSeen(tx, { coupleId });
   const lastSeen = new Map(seen.map(({ bankId, day }) => [bankId, day]));
-  await Promise.all(
-    planRituals(bank, coupleId, lastSeen, days).map(({ day, type, entry }) =>
-      insertRitual(tx, { ...entry, bankId: entry.id, coupleId, day, type }),
-    ),
-  );
-  for (const day of days) {
+  for (const { day, type, entry } of planRituals(bank, coupleId, lastSeen, days)) {
+    await insertRitual(tx, { ...entry, bankId: entry.id, coupleId, day, type });
     const title = dayMilestone(daysBetween(couple.pairedOn, day));
     if (title) await rememberMilestone(tx, coupleId, title, day);
   }

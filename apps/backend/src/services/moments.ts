@@ -74,17 +74,15 @@ export function startMoment(send: Send, prompt: string): Promise<{ id: string }>
 
     const id = randomUUID();
     const expiresAt = addHours(now, limits.momentHours);
-    await Promise.all([
-      insertMoment(tx, {
-        id,
-        coupleId: world.id,
-        prompt,
-        startedBy: userId,
-        startedAt: now,
-        expiresAt,
-      }),
-      leaveNotice(delivery, { kind: "moment", id, detail: "open", until: expiresAt }),
-    ]);
+    await insertMoment(tx, {
+      id,
+      coupleId: world.id,
+      prompt,
+      startedBy: userId,
+      startedAt: now,
+      expiresAt,
+    });
+    await leaveNotice(delivery, { kind: "moment", id, detail: "open", until: expiresAt });
     announce(delivery, { type: "moment_started", momentId: id });
     alertPartner(delivery, "moment", id);
     return { id };

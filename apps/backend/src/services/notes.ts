@@ -64,7 +64,8 @@ async function flagNextDue(change: Change, authorId: string): Promise<void> {
 }
 
 async function clearBadgesOf(change: Change, { id, userId }: StoredNote): Promise<void> {
-  await Promise.all([withdrawNotice(change, "note", id), withdrawNotice(change, "note_due", id)]);
+  await withdrawNotice(change, "note", id);
+  await withdrawNotice(change, "note_due", id);
   await flagNextDue(change, userId);
 }
 
@@ -87,11 +88,16 @@ export function sendNote(
     const id = randomUUID();
     const openAt = new Date(note.openAt);
     refuseUnlessFuture(openAt, send);
-    await Promise.all([
-      insertNote(tx, { id, coupleId: world.id, userId, body: note.body, openAt, createdAt: now }),
-      leaveNotice(delivery, { kind: "note", id }),
-      recordAction(delivery, "note"),
-    ]);
+    await insertNote(tx, {
+      id,
+      coupleId: world.id,
+      userId,
+      body: note.body,
+      openAt,
+      createdAt: now,
+    });
+    await leaveNotice(delivery, { kind: "note", id });
+    await recordAction(delivery, "note");
     await flagNextDue(delivery, userId);
     announce(delivery, { type: "note_sealed", noteId: id });
     alertPartner(delivery, "note", id);
@@ -109,10 +115,8 @@ export async function openNote(visit: Visit, id: string): Promise<Note> {
   await changeWorld(visit, world, async (change) => {
     const [firstOpening] = await markOpened(change.tx, { id, now });
     if (!firstOpening) return;
-    await Promise.all([
-      remember(change.tx, { coupleId: world.id, kind: "note", refId: id, day: world.today }),
-      clearBadgesOf(change, stored),
-    ]);
+    await remember(change.tx, { coupleId: world.id, kind: "note", refId: id, day: world.today });
+    await clearBadgesOf(change, stored);
   });
   return viewNote({ ...stored, openedAt: now }, world, now);
 }
@@ -122,7 +126,8 @@ export async function removeNote(visit: Visit, id: string): Promise<void> {
   if (note.userId !== visit.userId) throw new Refusal("not_yours");
   await changeWorld(visit, world, async (change) => {
     const { tx } = change;
-    await Promise.all([deleteNote(tx, { id }), forget(tx, { refId: id })]);
+    await deleteNote(tx, { id });
+    await forget(tx, { refId: id });
     await clearBadgesOf(change, note);
     announce(change, { type: "note_deleted", noteId: id });
   });

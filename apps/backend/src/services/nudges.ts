@@ -40,11 +40,9 @@ export function sendNudge(send: Send, emoji: string | null): Promise<{ id: strin
     if (sent && sent.count >= limits.nudgesPerDay) throw new Refusal("nudge_limit");
 
     const id = randomUUID();
-    await Promise.all([
-      insertNudge(tx, { id, ...sender, emoji, createdAt: now }),
-      leaveNotice(delivery, { kind: "nudge", id, detail: emoji }),
-      recordAction(delivery, "nudge"),
-    ]);
+    await insertNudge(tx, { id, ...sender, emoji, createdAt: now });
+    await leaveNotice(delivery, { kind: "nudge", id, detail: emoji });
+    await recordAction(delivery, "nudge");
     announce(delivery, { type: "nudge_sent", nudgeId: id }, "partner only");
     alertPartner(delivery, "nudge", id, emoji);
     return { id };

@@ -31,11 +31,9 @@ async function momentUnderLock({ tx, world }: Change, id: string): Promise<Store
 
 async function reveal(change: Change, id: string): Promise<void> {
   const { tx, world } = change;
-  await Promise.all([
-    setMomentState(tx, { id, state: "revealed" }),
-    remember(tx, { coupleId: world.id, kind: "photo", refId: id, day: world.today }),
-    leaveNotice(change, { kind: "moment", id, detail: "revealed" }),
-  ]);
+  await setMomentState(tx, { id, state: "revealed" });
+  await remember(tx, { coupleId: world.id, kind: "photo", refId: id, day: world.today });
+  await leaveNotice(change, { kind: "moment", id, detail: "revealed" });
   announce(change, { type: "moment_revealed", momentId: id });
   alertPartner(change, "moment_revealed", id);
 }
@@ -58,11 +56,9 @@ export async function postPhoto(
     if (state === "expired") throw new Refusal("moment_expired");
     if (state === "revealed" || mine) throw new Refusal("photo_posted");
 
-    await Promise.all([
-      insertPhoto(delivery.tx, { id, momentId, coupleId, userId, createdAt: now }),
-      withdrawNotice(delivery, "moment", momentId),
-      recordAction(delivery, "photo"),
-    ]);
+    await insertPhoto(delivery.tx, { id, momentId, coupleId, userId, createdAt: now });
+    await withdrawNotice(delivery, "moment", momentId);
+    await recordAction(delivery, "photo");
     await (partnerPosted ? reveal(delivery, momentId) : awaitPartner(delivery, stored));
     return { imageUrl: pathTo(momentsApi.image, id) };
   });

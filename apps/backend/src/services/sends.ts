@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
-import { prepared, type Slots } from "../db/prepared";
+import { prepared, preparedInsert, type Slots } from "../db/prepared";
 import { receipts } from "../db/schema/accounts";
+import { isDuplicate } from "../lib/failures";
 import { Refusal } from "../lib/refusal";
 import { activeWorld } from "./access";
 import { type Change, changeActiveWorld } from "./change";
@@ -23,16 +24,7 @@ export type Delivery = Change & Pick<Send, "envelope">;
 
 type ReceiptKey = { userId: string; key: string };
 
-class AlreadyReceived extends Error {}
-
-const insertReceipt = prepared(
-  (db, { userId, key, result, now }: Slots<ReceiptKey & { result: unknown; now: Date }>) =>
-    db
-      .insert(receipts)
-      .values({ userId, key, result, createdAt: now })
-      .onConflictDoNothing()
-      .returning({ key: receipts.key }),
-);
+const insertReceipt = preparedInsert(receipts, ["userId", "key", "result", "createdAt"]);
 
 const findReceipt = prepared((db, { userId, key }: Slots<ReceiptKey>) =>
   db
@@ -63,15 +55,13 @@ export async function receive<T>(
   try {
     return await changeActiveWorld(send, async (change) => {
       const outcome = await work({ ...change, envelope });
-      if (!key) return outcome;
       const result = reread ? null : (outcome ?? null);
-      const [stored] = await insertReceipt(change.tx, { userId, key, result, now });
-      if (!stored) throw new AlreadyReceived();
+      if (key) await insertReceipt(change.tx, { userId, key, result, createdAt: now });
       return outcome;
     });
   } catch (error) {
     // Repeats are rare, so they are found out by rolling back and not by a look-up on every send.
-    if (!key || !(error instanceof AlreadyReceived || error instanceof Refusal)) throw error;
+    if (!key || !(isDuplicate(error) || error instanceof Refusal)) throw error;
     const [receipt] = await findReceipt(send.deps.db, { userId, key });
     if (!receipt) throw error;
     return reread ? reread() : (receipt.result as T);
