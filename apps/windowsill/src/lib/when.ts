@@ -36,16 +36,29 @@ export function localDayOf(instant: Instant): string {
   return format(instant, "yyyy-MM-dd");
 }
 
+type Clock = { weekday: string; hour: number; minute: number };
+
+// Making a formatter costs far more than using one, and Home reads a clock at every render.
+const clockFormats = new Map<string, Intl.DateTimeFormat>();
+
 /** A zone that this device doesn't know reads as its own, so no other time is claimed for it. */
-function clockIn(timeZone: string, instant: Instant): { hour: number; minute: number } {
-  const text = new Intl.DateTimeFormat("en-GB", {
-    timeZone: knownZone(timeZone),
+function makeClockFormat(zone: string): Intl.DateTimeFormat {
+  const timeZone = knownZone(zone);
+  const clockFormat = new Intl.DateTimeFormat("en-GB", {
+    timeZone,
+    weekday: "long",
     hour: "2-digit",
     minute: "2-digit",
     hour12: false,
-  }).format(new Date(instant));
+  });
+  if (timeZone) clockFormats.set(zone, clockFormat);
+  return clockFormat;
+}
+
+function clockIn(timeZone: string, instant: Instant): Clock {
+  const text = (clockFormats.get(timeZone) ?? makeClockFormat(timeZone)).format(new Date(instant));
   const [hour = 0, minute = 0] = text.match(/\d+/g)?.map(Number) ?? [];
-  return { hour: hour % 24, minute };
+  return { weekday: text.match(/\w+day/)?.[0] ?? "", hour: hour % 24, minute };
 }
 
 export function hourIn(timeZone: string, instant: Instant): number {
@@ -70,10 +83,7 @@ export function formatTime(instant: Instant, timeZone?: string): string {
 /** "6:40 am" in another zone, with the weekday if it isn't the viewer's. Null if nothing differs. */
 export function formatTimeAway(instant: Instant, timeZone: string): string | null {
   const time = formatTime(instant, timeZone);
-  const weekday = new Date(instant).toLocaleDateString("en-GB", {
-    timeZone: knownZone(timeZone),
-    weekday: "long",
-  });
+  const { weekday } = clockIn(timeZone, instant);
   if (weekday !== format(instant, "EEEE")) return `${time} on ${weekday}`;
   return time === formatTime(instant) ? null : time;
 }
