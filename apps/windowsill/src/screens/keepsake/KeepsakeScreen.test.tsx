@@ -29,5 +29,5 @@ test.each([
   expect(screen.queryByText("The call", { includeHiddenElements: true })).toBeNull();
 
   fireEvent.press(screen.getByText("Still you."));
-  expect(screen.getByRole("heading", { name: `A note from ${partner}` })).toBeOnTheScreen();
+  expect(screen.getByText(`From ${partner}`)).toBeOnTheScreen();
 });
