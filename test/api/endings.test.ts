@@ -70,7 +70,7 @@ test("deleting an account leaves none of that person's words, pictures or addres
 test("after leaving, both keep the keepsake and what was sealed stays with its author", async () => {
   const couple = await server.couple();
   const { ana, ben, id: coupleId } = couple;
-  const { dueNote, sealedNote, doodle } = await furnish(server, couple);
+  const { dueNote, sealedNote, doodle, revealedRitual } = await furnish(server, couple);
   const old = { params: { coupleId } };
   await ben.post("/couples/leave");
   expect(server.eventsFor(ana).at(-1)).toEqual({ type: "world_ended", coupleId });
@@ -90,6 +90,8 @@ test("after leaving, both keep the keepsake and what was sealed stays with its a
 
   expect((await ana.delete(`/doodles/${doodle.id}`)).status).toBe(204);
   expect((await ben.get(doodle.imageUrl)).status).toBe(404);
+  await ana.put(`/rituals/${revealedRitual.id}/line`, { text: null });
+  expect((await ben.get(`/rituals/${revealedRitual.id}/reveal`)).data.theirs.line).toBeNull();
 });
 
 test("an ex sees nothing new, not even a changed name", async () => {

@@ -53,6 +53,7 @@ test("the open time must be in the future, unless it passed while the note was q
   server.advance({ hours: 2 });
   expect((await write(ana)).data.message).toBe("The open time must be in the future.");
   expect((await write(ana, IN_AN_HOUR, { "X-Queued-For": 7200 })).status).toBe(201);
+  expect((await notesOf(ana))[0].createdAt).toMatch(/^2027-03-01T12:0/);
 });
 
 test("deleting a note removes it for both, and from the keepsake", async () => {

@@ -26,10 +26,14 @@ export function coupleDay({ timezone, pairedOn, zoneChange }: Calendar, instant:
   return later(zoneChange.day, dayIn(timezone, instant));
 }
 
-/** The day for which a send counts, given how long it waited in the outbox. */
-export function dayMade(calendar: Calendar, now: Date, waitedSeconds: number): string {
+/** When a send counts as made, given how long it waited in the outbox. */
+export function timeMade(now: Date, waitedSeconds: number): Date {
   const seconds = waitedSeconds > LONGEST_BACKDATING_SECONDS ? 0 : waitedSeconds;
-  return coupleDay(calendar, new Date(+now - seconds * 1000));
+  return new Date(+now - seconds * 1000);
+}
+
+export function dayMade(calendar: Calendar, now: Date, waitedSeconds: number): string {
+  return coupleDay(calendar, timeMade(now, waitedSeconds));
 }
 
 /** Moves a calendar to another zone, and names the dates that the move jumps over. */

@@ -5,6 +5,7 @@ import { addYears } from "date-fns/addYears";
 import { and, eq, isNull } from "drizzle-orm";
 import { prepared, preparedInsert, type Slots } from "../db/prepared";
 import { notes } from "../db/schema/gifts";
+import { timeMade } from "../domain/calendar";
 import { type StoredNote, viewNote } from "../domain/noteSeal";
 import { otherSeat } from "../domain/seats";
 import { Refusal } from "../lib/refusal";
@@ -94,7 +95,7 @@ export function sendNote(
       userId,
       body: note.body,
       openAt,
-      createdAt: now,
+      createdAt: timeMade(now, send.envelope.waitedSeconds),
     });
     await leaveNotice(delivery, { kind: "note", id });
     await recordAction(delivery, "note");

@@ -5,7 +5,7 @@ import { answers, rituals } from "../db/schema/rituals";
 import { viewRitual } from "../domain/ritualSeal";
 import { otherSeat, type Seat } from "../domain/seats";
 import { Refusal } from "../lib/refusal";
-import { announce } from "./change";
+import { announce, type Change, changeWorld } from "./change";
 import { findRitual, type RitualRow, ritualIn } from "./ritualStore";
 import { findOwnRitual } from "./rituals";
 import { receive, type Send } from "./sends";
@@ -50,16 +50,17 @@ export function markRevealSeen(send: Send, id: string): Promise<void> {
   });
 }
 
-export function setLine(send: Send, id: string, line: string | null): Promise<Reveal> {
-  return receive(
-    send,
-    async (delivery) => {
-      const { tx, world, userId } = delivery;
-      const reveal = unseal(ritualIn(world, await findRitual(tx, id)), world);
-      await storeLine(tx, { id, userId, line });
-      announce(delivery, { type: "line_changed", ritualId: id });
-      return { ...reveal, mine: { ...reveal.mine, line } };
-    },
-    () => readReveal(send, id),
-  );
+export async function setLine(send: Send, id: string, line: string | null): Promise<Reveal> {
+  async function write(change: Change): Promise<Reveal> {
+    const { tx, world, userId } = change;
+    const reveal = unseal(ritualIn(world, await findRitual(tx, id)), world);
+    await storeLine(tx, { id, userId, line });
+    announce(change, { type: "line_changed", ritualId: id });
+    return { ...reveal, mine: { ...reveal.mine, line } };
+  }
+
+  // A closed world takes nothing new, but an author can still take a line back.
+  const world = line === null ? (await findOwnRitual(send, id)).world : null;
+  if (world?.endedAt) return changeWorld(send, world, write);
+  return receive(send, write, () => readReveal(send, id));
 }
