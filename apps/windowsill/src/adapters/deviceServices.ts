@@ -6,6 +6,7 @@ import type { DeviceServices } from "../ports/device";
 import { runPeriodically } from "./backgroundTask";
 import { headlessClient } from "./headlessClient";
 import { startNotifier } from "./notifee";
+import { clearPhotoCopies } from "./photoCopies";
 import { tokenVault } from "./tokenVault";
 import { startWidget } from "./widget/widgetHost";
 
@@ -25,5 +26,5 @@ export function startDeviceServices(apiUrl: string): DeviceServices {
   const refresh = (): Promise<void> =>
     refreshInBackground({ vault: tokenVault, clientFor, notifier, widget });
   runPeriodically(refresh).catch((error: unknown) => crashes?.report(error));
-  return { notifier, widget, crashes };
+  return { notifier, widget, crashes, clearPhotoCopies };
 }

@@ -7,4 +7,5 @@ export interface DeviceServices {
   notifier?: Notifier;
   widget?: WidgetHost;
   crashes?: CrashReporter;
+  clearPhotoCopies?: () => Promise<void>;
 }
