@@ -40,5 +40,5 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.md, paddingTop: space.lg, paddingBottom: space.sm },
+  body: { gap: 10, paddingTop: space.lg, paddingBottom: space.sm },
 });

@@ -6,10 +6,11 @@ import Heart from "lucide-react-native/icons/heart";
 import Mail from "lucide-react-native/icons/mail";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Badge } from "../../ui/Badge";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
+import { useLargeText } from "../../ui/largeText";
 import { Text } from "../../ui/Text";
 import { radius, space } from "../../ui/theme";
 import { useNotice } from "./useNotice";
@@ -21,10 +22,8 @@ const shortcuts: { label: string; icon: LucideIcon; route: string; news: NoticeK
   { label: "Photo", icon: Camera, route: "/moments", news: ["moment"] },
 ];
 
-const LARGE_TEXT = 1.3;
-
 export function Shortcuts({ home }: { home: Home }): ReactElement {
-  const twoByTwo = useWindowDimensions().fontScale > LARGE_TEXT;
+  const twoByTwo = useLargeText();
   const nudge = useNotice(home, "nudge");
 
   // A nudge has no list in which to be seen, so following its dot is what clears it.

@@ -53,7 +53,7 @@ export function Sill({ home, now }: { home: Home; now: Date }): ReactElement {
 
 const styles = StyleSheet.create({
   // The window gives way on a busy day or a short phone, so that the rest stays in view.
-  room: { flexGrow: 1, alignItems: "center", minHeight: 132, maxHeight: 230 },
+  room: { flexGrow: 1, alignItems: "center", minHeight: 130, maxHeight: 230 },
   inBloom: { minHeight: 200 },
   window: {
     position: "absolute",
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     aspectRatio: WINDOW_SHAPE,
   },
-  sill: { gap: space.xs, marginTop: -space.sm },
+  sill: { gap: space.xs, marginTop: -6 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Text } from "../../ui/Text";
 
 const SHORT_PROMPT = 48;
@@ -12,8 +12,18 @@ export function PromptText({ children }: { children: string }): ReactElement {
     ? (["display", "headline"] as const)
     : (["headline", "heading"] as const);
   return (
-    <Text variant={children.length > SHORT_PROMPT ? long : short} heading={2} centred>
+    <Text
+      variant={children.length > SHORT_PROMPT ? long : short}
+      heading={2}
+      centred
+      style={styles.prompt}
+    >
       {children}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as on its card, so that the reveal breaks its lines in the same places.
+  prompt: { alignSelf: "center", width: "100%", maxWidth: 310 },
+});
