@@ -28,7 +28,7 @@ export const everyScreen = {
 export const everyState = { error, offline, empty };
 
 /** The dev build draws these in place of the phone's own. */
-const NO_NOTIFICATIONS = '[aria-label="Notification"] { display: none }';
+const NO_NOTIFICATIONS = '[aria-label="Notification"] { display: none !important }';
 
 /** Declares a test for each tour, which hands `inspect` the page and a name at each stop. */
 export function takeTours(tours, inspect) {
@@ -37,7 +37,8 @@ export function takeTours(tours, inspect) {
       async function visit(options) {
         const phone = await openPhone({ reducedMotion: "reduce", ...options });
         const { page } = phone;
-        const press = (name, role = "button") => page.getByRole(role, { name }).last().click();
+        const press = (name, role = "button") =>
+          page.getByRole(role, { name, exact: true }).last().click();
 
         /** `sign` is a text or a locator that shows that the screen has arrived. */
         async function show(name, title, sign) {

@@ -29,6 +29,8 @@ export async function doodlesAndNudges({ server, visit }) {
   await page.goto("/nudge");
   await press("Send “thinking of you”");
   await show("nudge", "Nudge", page.getByRole("main").getByRole("status"));
+  await sam.post("/nudges", {});
+  await show("nudge arriving", "Nudge", "is thinking of you");
 }
 
 export async function notes({ server, visit }) {
@@ -44,11 +46,11 @@ export async function notes({ server, visit }) {
   await press("Seal it");
   await show("sealed", "New note", "Sealed for");
   await press("Done");
-  await press("Ready to open");
+  await press(/Ready to open/);
   await show("letter", "Note", longest.note);
   await press("Back");
   await show("list", "Notes", longest.note);
-  await press("Opens in");
+  await press(/Opens in/);
   await press("Delete this note");
   await show("delete", "Note", "Delete this note?");
 }
@@ -61,7 +63,7 @@ export async function moments({ server, visit }) {
   await press("Start a moment");
   await page.getByLabel("Or your own prompt").fill(longest.momentPrompt);
   await show("start", "Photo moments", "A photo each, of…");
-  await press(/^Start$/);
+  await press("Start");
   await show("open", "Photo moment", "Take a photo");
   await choosePhoto(page, mine);
   await show("review", "Photo moment", "This one?");

@@ -27,7 +27,7 @@ export async function outbox({ server, visit }) {
   await show("sign out", "Settings", "Not everything has been sent");
   await press("Stay signed in");
 
-  await press("Home", "tab");
+  await press(/^Home/, "tab");
   await press("Have a look");
   await show("list", "Outbox", "Show me");
   await press("Discard");

@@ -40,22 +40,22 @@ export async function keepsake({ server, visit }) {
   await show("weeks", "Keepsake", "This week");
   await press("Year", "tab");
   await show("year", "Keepsake", "February");
-  await press("February");
+  await press(/^February/);
   await show("one month", "Memories", "Yesterday");
   await press("Back");
 
   await press("Dates", "tab");
   await show("dates", "Dates", longest.dateTitle);
-  await press(longest.dateTitle);
+  await press(new RegExp(longest.dateTitle));
   await show("edit date", "Dates", "Edit date");
   await press("Delete this date");
   await show("delete date", "Dates", "Delete this date?");
 
   await sam.post("/couples/leave");
   await show("world closed", "Pairing", "Your world has closed");
-  await press(`With ${NAMES[1]}`);
+  await press(/^With /);
   await show("old keepsake", "Old keepsake", "Your first bloom");
-  await press(/^Dates$/);
+  await press("Dates");
   await show("old dates", "Old keepsake", page.getByRole("dialog").getByText(longest.dateTitle));
 }
 
@@ -67,7 +67,7 @@ export async function closedWorld({ server, visit }) {
   await noor.post(`/notes/${note.data.id}/open`);
   await sam.post("/couples/leave");
   const { page, press, show } = await visit({ person: noor, path: `/world/${id}` });
-  await press("A note from");
+  await press(/^A note from/);
   await show("kept note", "Old keepsake", page.getByRole("dialog"));
   await page.goto(`/reveal/${ritual.id}?coupleId=${id}`);
   await show("reveal", "Reveal", "Still sealed");
@@ -89,8 +89,8 @@ export async function settings({ server, visit }) {
     "Leave the couple",
     "Delete account",
   ]) {
-    await press(row);
+    await press(new RegExp(`^${row}`));
     await show(row, "Settings", page.getByRole("dialog"));
-    await press(/^Close$/);
+    await press("Close");
   }
 }
