@@ -20,8 +20,7 @@ const output = path.join(scratch, "export");
 process.on("exit", () => rmSync(scratch, { recursive: true }));
 
 const flags = ["--source-maps", "--output-dir", output, ...(hasHermes ? [] : ["--no-bytecode"])];
-// Metro caches the server's address, under TMPDIR. This one must never reach a real web build.
-const env = { WINDOWSILL_API_URL: "https://windowsill.example", TMPDIR: scratch };
+const env = { WINDOWSILL_API_URL: "https://windowsill.example" };
 await exportApp("apps/windowsill", flags, env);
 execFileSync("npm", ["run", "--silent", "build"], { stdio: "inherit" });
 

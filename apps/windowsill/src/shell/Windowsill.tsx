@@ -4,6 +4,8 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 import type { AppServices } from "../ports/services";
 import { AppProviders } from "./AppProviders";
+// Loaded now, so that the system has answered before the first screen is drawn.
+import "../ui/useReducedMotion";
 
 void preventAutoHideAsync();
 

@@ -1,0 +1,1 @@
+module.exports = require("../apps/windowsill/config/metro")(__dirname);
