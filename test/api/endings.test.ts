@@ -94,6 +94,21 @@ test("after leaving, both keep the keepsake and what was sealed stays with its a
   expect((await ben.get(`/rituals/${revealedRitual.id}/reveal`)).data.theirs.line).toBeNull();
 });
 
+test("a send that races with leaving is either kept whole or refused whole", async () => {
+  for (let round = 0; round < 10; round++) {
+    const { ana, ben, id } = await server.couple();
+    const write = () => ben.post("/notes", { body: "Wait", openAt: "2027-04-01T00:00:00Z" });
+    const [, ...replies] = await Promise.all([
+      ana.post("/couples/leave"),
+      ...Array.from({ length: 12 }, write),
+    ]);
+    const kept = replies.filter(({ status }) => status === 201).length;
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect((await ben.get("/notes", { params: { coupleId: id } })).data.notes).toHaveLength(kept);
+    expect(await server.sql`select from actions where couple_id = ${id}`).toHaveLength(kept);
+  }
+});
+
 test("an ex sees nothing new, not even a changed name", async () => {
   const { ana, ben, id } = await server.couple();
   await ana.post("/couples/leave");

@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { Plant } from "@windowsill/shared/home";
 import { and, count, eq } from "drizzle-orm";
+import type { Db } from "../db/database";
 import { prepared, type Slots } from "../db/prepared";
 import { blooms } from "../db/schema/keepsake";
-import { actions, couples } from "../db/schema/worlds";
+import { actions, type Couple, couples } from "../db/schema/worlds";
 import { dayMade } from "../domain/calendar";
 import { daysBetween } from "../domain/days";
 import { type ActionKind, dailyGrowthCap, plantAt } from "../domain/growth";
@@ -50,7 +51,7 @@ async function isOverCap({ tx }: Change, action: Action): Promise<boolean> {
   return (alike?.count ?? 0) >= cap;
 }
 
-async function streakWith({ tx, couple }: Change, day: string): Promise<Streak> {
+async function streakWith(tx: Db, couple: Couple, day: string): Promise<Streak> {
   if (day >= (couple.lastActiveDay ?? day)) return extendStreak(couple, day, couple.skippedDays);
   // A late arrival can bridge a gap, so the streak is counted again from the start.
   const active = await tx
@@ -61,10 +62,11 @@ async function streakWith({ tx, couple }: Change, day: string): Promise<Streak> 
 }
 
 async function bloom(change: Change, generation: number): Promise<void> {
-  const { tx, couple, world } = change;
+  const { tx, world } = change;
+  const { plantedOn } = await change.couple;
   const { id: coupleId, today } = world;
   const refId = randomUUID();
-  const days = daysBetween(couple.plantedOn, today) + 1;
+  const days = daysBetween(plantedOn, today) + 1;
   await tx.insert(blooms).values({ id: refId, coupleId, generation, days });
   await tx.update(couples).set({ plantedOn: today }).where(eq(couples.id, coupleId));
   await remember(tx, { coupleId, kind: "bloom", refId, day: today });
@@ -79,14 +81,15 @@ export async function recordAction(
   kind: ActionKind,
   { revealsRitual = false } = {},
 ): Promise<Plant> {
-  const { tx, couple, world, now, envelope } = delivery;
+  const { tx, world, now, envelope } = delivery;
+  const couple = await delivery.couple;
   const day = dayMade(couple, now, envelope.waitedSeconds);
   const action: Action = { coupleId: couple.id, seat: world.seat, kind, day };
   if (await isOverCap(delivery, action)) return plantAt(couple.points);
 
   const points = couple.points + 1;
   const ritualsRevealed = couple.ritualsRevealed + Number(revealsRitual);
-  const streak = await streakWith(delivery, day);
+  const streak = await streakWith(tx, couple, day);
   await storeAction(tx, { ...action, ...streak, points, ritualsRevealed, now });
 
   const milestone = revealsRitual && ritualMilestone(ritualsRevealed);

@@ -12,8 +12,8 @@ import type { Visit, World } from "./visit";
 export interface Change extends Visit {
   world: World;
   tx: Db;
-  /** The couple's row as it was when the lock was taken. */
-  couple: Couple;
+  /** The couple's row, once the lock is taken. Other statements queue behind it in any case. */
+  couple: Promise<Couple>;
   /** What to do once the transaction has committed, and only then. */
   afterCommit: (() => void)[];
 }
@@ -22,11 +22,16 @@ export async function changeWorld<T>(
   visit: Visit,
   world: World,
   work: (change: Change) => Promise<T>,
+  check?: (couple: Couple) => void,
 ): Promise<T> {
   const afterCommit: Change["afterCommit"] = [];
   const result = await visit.deps.transaction(async (tx) => {
-    const couple = await lockCouple(tx, world.id);
-    return work({ ...visit, world, tx, couple, afterCommit });
+    const couple = lockCouple(tx, world.id);
+    const [, outcome] = await Promise.all([
+      couple.then(check),
+      work({ ...visit, world, tx, couple, afterCommit }),
+    ]);
+    return outcome;
   });
   for (const effect of afterCommit) effect();
   return result;
@@ -37,9 +42,8 @@ export function changeActiveWorld<T>(
   visit: Visit,
   work: (change: Change) => Promise<T>,
 ): Promise<T> {
-  return changeWorld(visit, activeWorld(visit), (change) => {
-    if (change.couple.status !== "active") throw new Refusal("world_changed");
-    return work(change);
+  return changeWorld(visit, activeWorld(visit), work, ({ status }) => {
+    if (status !== "active") throw new Refusal("world_changed");
   });
 }
 

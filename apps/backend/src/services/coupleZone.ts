@@ -6,7 +6,8 @@ import type { Visit } from "./visit";
 
 export function setCoupleZone(visit: Visit, timezone: string): Promise<void> {
   return changeActiveWorld(visit, async (change) => {
-    const { tx, couple, now } = change;
+    const { tx, now } = change;
+    const couple = await change.couple;
     const { zoneChange, skipped } = moveCalendar(couple, timezone, now);
     await tx
       .update(couples)

@@ -29,7 +29,8 @@ const insertNudge = preparedInsert(nudges, [
 
 export function sendNudge(send: Send, emoji: string | null): Promise<{ id: string }> {
   return receive(send, async (delivery) => {
-    const { tx, couple, userId, now, envelope } = delivery;
+    const { tx, userId, now, envelope } = delivery;
+    const couple = await delivery.couple;
     if (envelope.waitedSeconds > limits.nudgeQueueSeconds) throw new Refusal("nudge_stale");
     const sender = {
       coupleId: couple.id,
