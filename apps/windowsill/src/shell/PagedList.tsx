@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useDeferredValue, useEffect } from "react";
 import { FlatList, Platform, StyleSheet } from "react-native";
 import { isUnreachable, messageOf } from "../api/failure";
 import { Button } from "../ui/Button";
@@ -23,6 +23,7 @@ type Props<Page, Item> = {
 
 /** A list too short to scroll never reports that its end was reached. */
 const ENOUGH_TO_SCROLL = 6;
+const A_SCREENFUL = 10;
 
 function NextPage({ query }: { query: Pages<unknown> }): ReactElement | null {
   if (query.isFetchingNextPage) return <LoadingState label="Loading more" />;
@@ -44,12 +45,16 @@ export function PagedList<Page, Item>({
   empty,
   header,
   columns = 1,
-}: Props<Page, Item>): ReactElement {
+}: Props<Page, Item>): ReactElement | null {
   const items = itemsOf(query.data ?? []);
 
   useEffect(() => {
     if (items.length < ENOUGH_TO_SCROLL && !query.error && !query.isFetching) query.loadMore();
   });
+
+  // Saved rows take longer to draw than a tap should wait, so their screen opens first.
+  const opened = useDeferredValue(true, false);
+  if (!opened) return null;
 
   return (
     <FlatList
@@ -62,6 +67,7 @@ export function PagedList<Page, Item>({
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.hasNextPage ? <NextPage query={query} /> : null}
       onEndReached={() => !query.error && query.loadMore()}
+      initialNumToRender={Math.ceil(A_SCREENFUL / columns)}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === "web" ? 0 : undefined}
