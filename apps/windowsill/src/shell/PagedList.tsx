@@ -69,6 +69,8 @@ export function PagedList<Page, Item>({
       onEndReached={() => !query.error && query.loadMore()}
       initialNumToRender={Math.ceil(A_SCREENFUL / columns)}
       windowSize={7}
+      // A browser measures a covered screen's rows as empty, and the list would come back blank.
+      disableVirtualization={Platform.OS === "web"}
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === "web" ? 0 : undefined}
       style={styles.list}
