@@ -17,7 +17,7 @@ async function startSecondServer() {
   const events = createPostgresEvents(database.client, server.deps.log);
   const deps = { ...server.deps, ...database, events };
   const { port, stop } = await listen(deps, createApp(deps), { host: "127.0.0.1", port: 0 });
-  onTestFinished(() => stop().then(() => database.client.end()));
+  onTestFinished(() => stop().then(() => database.closeDatabase()));
   return { port, client: database.client };
 }
 

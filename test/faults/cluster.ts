@@ -22,7 +22,7 @@ export async function startCluster({ cuttableDatabase = false } = {}) {
   const name = `windowsill_faults_${randomUUID().slice(0, 8)}`;
   await createDatabase(name);
   const url = new URL(urlOfDatabase(name));
-  const { db, client: sql } = openDatabase(url.href, 3);
+  const { db, client: sql, closeDatabase } = openDatabase(url.href, 3);
   const folder = await mkdtemp(join(tmpdir(), "windowsill-faults-"));
   const smtp = await startSmtpServer();
   const wires = {
@@ -31,7 +31,7 @@ export async function startCluster({ cuttableDatabase = false } = {}) {
   };
   onTestFinished(async () => {
     for (const wire of Object.values(wires)) wire.refuse();
-    await Promise.all([smtp.stop(), sql.end(), rm(folder, { recursive: true })]);
+    await Promise.all([smtp.stop(), closeDatabase(), rm(folder, { recursive: true })]);
     await dropDatabase(name);
   });
 

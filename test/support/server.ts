@@ -58,7 +58,7 @@ export async function startTestServer(overrides = {}) {
   clock.set(MONDAY_NOON);
   beforeEach(() => clock.set(MONDAY_NOON));
   afterAll(async () => {
-    await database.client.end({ timeout: 1 });
+    await database.closeDatabase();
     await dropDatabase(name);
   });
 

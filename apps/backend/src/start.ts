@@ -59,7 +59,7 @@ export async function startServer(
   async function letGo(): Promise<void> {
     await stopJobs();
     await events.flush();
-    await database.client.end();
+    await database.closeDatabase();
     await watchdog.stop();
   }
 

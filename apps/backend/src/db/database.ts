@@ -1,14 +1,18 @@
 import type { Socket } from "node:net";
+import { setImmediate } from "node:timers/promises";
 import postgres from "postgres";
 import { type Db, drizzleOver, query, type Transaction, transactionsOn } from "./transactions";
 
 export type { Db };
+
+const SHARED_CONNECTIONS = 3;
 
 export interface Database {
   db: Db;
   transaction: Transaction;
   /** The driver itself, for LISTEN and NOTIFY. */
   client: postgres.Sql;
+  closeDatabase(): Promise<unknown>;
 }
 
 // Drizzle turns JSON into text itself, except where the value fills a prepared query's slot.
@@ -27,9 +31,9 @@ export function connectingWith(newSocket: () => Socket): postgres.Options<never>
   return ({ path }, host, port) => newSocket().connect(path ? { path } : { host, port });
 }
 
-export function openDatabase(url: string, poolSize = 10, connector?: Connector): Database {
-  const client = postgres(url, {
-    max: poolSize,
+function openPool(url: string, max: number, connector?: Connector): postgres.Sql {
+  return postgres(url, {
+    max,
     // While the database is away, requests fail within seconds and the pool keeps knocking.
     connect_timeout: 2,
     backoff: () => 0.1,
@@ -49,6 +53,25 @@ export function openDatabase(url: string, poolSize = 10, connector?: Connector):
       json: { to: 114, from: [114, 3802], serialize: toJson, parse: JSON.parse },
     },
   });
-  const db = drizzleOver((text, values) => query(client, text, values));
-  return { db, transaction: transactionsOn(client), client };
+}
+
+export function openDatabase(url: string, poolSize = 10, connector?: Connector): Database {
+  const forTransactions = openPool(url, poolSize, connector);
+  const client = openPool(url, SHARED_CONNECTIONS, connector);
+
+  // The lone queries of one turn of the event loop leave together, over a few shared connections.
+  // A write to a socket for each would be the largest cost of a read.
+  let endOfTurn: Promise<void> | undefined;
+  const db = drizzleOver((text, values) => {
+    endOfTurn ??= setImmediate().then(() => {
+      endOfTurn = undefined;
+    });
+    return endOfTurn.then(() => query(client, text, values));
+  });
+  return {
+    db,
+    client,
+    transaction: transactionsOn(forTransactions),
+    closeDatabase: () => Promise.all([client.end(), forTransactions.end()]),
+  };
 }
