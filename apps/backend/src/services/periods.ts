@@ -1,7 +1,7 @@
 import type { Parsed } from "@windowsill/shared/endpoint";
 import type { keepsakeApi } from "@windowsill/shared/keepsake";
 import { bloomTitle } from "@windowsill/shared/plant";
-import { and, between, desc, eq, lt, lte, max, min, sql } from "drizzle-orm";
+import { and, asc, between, desc, eq, lt, lte, type SQL, sql } from "drizzle-orm";
 import { prepared, type Slots } from "../db/prepared";
 import { moments } from "../db/schema/gifts";
 import { blooms, dates, keepsakeEntries as entries } from "../db/schema/keepsake";
@@ -18,17 +18,17 @@ const WEEKS_PER_PAGE = 6;
 type Span = { unit: "week" | "month"; from: string; to: string };
 
 const selectExtent = prepared(
-  (db, slots: Slots<{ coupleId: string; today: string; before: string }>) =>
-    db
-      .select({ first: min(entries.day), last: max(entries.day) })
-      .from(entries)
-      .where(
-        and(
-          eq(entries.coupleId, slots.coupleId),
-          lte(entries.day, slots.today),
-          lt(entries.day, slots.before),
-        ),
-      ),
+  (db, slots: Slots<{ coupleId: string; today: string; before: string }>) => {
+    const shown = and(
+      eq(entries.coupleId, slots.coupleId),
+      lte(entries.day, slots.today),
+      lt(entries.day, slots.before),
+    );
+    // Planned for the average couple, min() and max() would read the whole of a long history.
+    const dayAtEnd = (order: typeof asc): SQL<string | null> =>
+      sql`${db.select({ day: entries.day }).from(entries).where(shown).orderBy(order(entries.day)).limit(1)}`;
+    return db.select({ first: dayAtEnd(asc), last: dayAtEnd(desc) }).from(sql`(select) one_row`);
+  },
 );
 
 const selectTallies = prepared(
