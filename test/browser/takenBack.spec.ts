@@ -1,4 +1,5 @@
 import { imageForm } from "../support/pictures";
+import { playToday } from "../support/play";
 import { expect, test } from "./support/fixtures";
 import { press } from "./support/ritualSteps";
 
@@ -45,4 +46,18 @@ test("a note that is deleted while it is being read goes", async ({ server, open
   await noor.delete(`/notes/${id}`);
   await expect(page.getByText("This note isn’t here any more")).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(WORDS);
+});
+
+test("a line can be removed from an old keepsake", async ({ server, openPhone }) => {
+  const { noor, sam, id: coupleId } = await server.pair();
+  await playToday(sam);
+  const { id } = (await playToday(noor)).data;
+  await noor.put(`/rituals/${id}/line`, { text: WORDS });
+  await sam.post("/couples/leave");
+  const phone = await openPhone({ person: noor, path: `/reveal/${id}?coupleId=${coupleId}` });
+
+  await press(phone, "Remove your line");
+  await press(phone, "Remove");
+  await expect(phone.page.getByText(WORDS)).toHaveCount(0);
+  expect((await sam.get(`/rituals/${id}/reveal`)).data.theirs.line).toBeNull();
 });

@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Appear } from "../../ui/Appear";
 import { Bubble } from "../../ui/Bubble";
+import { KeptLine } from "./KeptLine";
 import { MyLine } from "./MyLine";
 import { partnerOf } from "./story";
 
 export function Lines({ reveal, readOnly }: { reveal: Reveal; readOnly: boolean }): ReactElement {
   const { mine, theirs } = reveal;
-  const keptLine = mine.line ? <Bubble tone="wax" name="You" text={mine.line} /> : null;
+  const keptLine = mine.line ? <KeptLine ritualId={reveal.id} text={mine.line} /> : null;
   return (
     <>
       <View aria-live="polite" collapsable={false}>

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Bubble } from "../../ui/Bubble";
 import { Button } from "../../ui/Button";
-import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Notice } from "../../ui/Notice";
 import { Text } from "../../ui/Text";
 import { space } from "../../ui/theme";
 import { LineField } from "./LineField";
+import { RemoveLineDialog } from "./RemoveLineDialog";
 import { useMyLine } from "./useMyLine";
 
 export function MyLine({ reveal }: { reveal: Reveal }): ReactElement {
@@ -50,15 +50,7 @@ export function MyLine({ reveal }: { reveal: Reveal }): ReactElement {
         </Bubble>
       )}
       {error && <Notice kind="error" message={error} />}
-      <ConfirmDialog
-        visible={removing}
-        title="Remove your line?"
-        message="It goes from this memory for both of you."
-        confirmLabel="Remove"
-        destructive
-        onConfirm={remove}
-        onCancel={() => setRemoving(false)}
-      />
+      <RemoveLineDialog visible={removing} onConfirm={remove} onCancel={() => setRemoving(false)} />
     </>
   );
 }
